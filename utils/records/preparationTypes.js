@@ -1,11 +1,15 @@
-import { flag, identifier, text, whole } from "./checks.js";
+import { flag, identifier, optional, text, whole } from "./checks.js";
 
-const stepIndex = whole({ min: 0, max: 200 });
+export const IF_THEN_LENGTH = 200;
+
 const hour = whole({ min: 0, max: 23 });
 
-/** What people enter in step detail. */
+// A new pace gives the zero step another index, so its records are marked `atZero` and follow it.
+const OF_A_STEP = { planId: identifier, stepIndex: whole({ min: 0, max: 200 }), atZero: optional(flag) };
+
+/** What people enter in step detail. An IfThen's `block` is "general", or a start hour and a length such as "18-2". */
 export const PREPARATION_TYPES = {
-  Tick: { planId: identifier, stepIndex, actionId: identifier, done: flag },
-  IfThen: { planId: identifier, stepIndex, block: identifier, text: text(200) },
+  Tick: { ...OF_A_STEP, actionId: identifier, done: flag },
+  IfThen: { ...OF_A_STEP, block: identifier, text: text(IF_THEN_LENGTH) },
   WakingHours: { wakeHour: hour, sleepHour: hour },
 };

@@ -1,0 +1,77 @@
+/**
+ * How each counting unit is spoken of. `use` is one occasion, `kit` is what people carry, `pack` is the usual pack in
+ * shops, and `maximum` is the most that the US pack of a medicine allows.
+ */
+export const VOCABULARY = {
+  cigarette: {
+    family: "tobacco",
+    use: "cigarette",
+    uses: "cigarettes",
+    kit: "the pack",
+    habit: "smoking",
+    iDont: "I don’t smoke",
+    pack: { name: "pack", size: 20 },
+  },
+  heated: {
+    family: "tobacco",
+    use: "stick",
+    uses: "sticks",
+    kit: "the device",
+    habit: "using sticks",
+    iDont: "I don’t use tobacco",
+    pack: { name: "pack", size: 20 },
+  },
+  puff: { family: "vape", use: "session", uses: "sessions", kit: "the vape", habit: "vaping", iDont: "I don’t vape" },
+  pod: {
+    family: "vape",
+    use: "vape break",
+    uses: "vape breaks",
+    kit: "the vape",
+    habit: "vaping",
+    iDont: "I don’t vape",
+  },
+  disposable: {
+    family: "vape",
+    use: "vape break",
+    uses: "vape breaks",
+    kit: "the vape",
+    habit: "vaping",
+    iDont: "I don’t vape",
+  },
+  pouch: {
+    family: "lip",
+    use: "pouch",
+    uses: "pouches",
+    kit: "the tin",
+    habit: "using pouches",
+    iDont: "I don’t use pouches",
+    pack: { name: "tin", size: 20 },
+  },
+  snus: {
+    family: "lip",
+    use: "portion",
+    uses: "portions",
+    kit: "the tin",
+    habit: "using snus",
+    iDont: "I don’t use snus",
+    pack: { name: "tin", size: 20 },
+  },
+  gum: {
+    family: "medicine",
+    use: "piece",
+    uses: "pieces",
+    kit: "the gum",
+    habit: "chewing nicotine gum",
+    iDont: "I don’t use nicotine",
+    maximum: { daily: 24 },
+  },
+  lozenge: {
+    family: "medicine",
+    use: "lozenge",
+    uses: "lozenges",
+    kit: "the lozenges",
+    habit: "taking lozenges",
+    iDont: "I don’t use nicotine",
+    maximum: { daily: 20, inSixHours: 5 },
+  },
+};

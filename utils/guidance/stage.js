@@ -1,0 +1,18 @@
+/** A step's place in the plan. Only "last" looks ahead, so a new pace never renames the steps behind the current one. */
+export function stageOf(steps, index) {
+  if (index === steps.length - 1) return "zero";
+  if (index === 0) return "baseline";
+  if (index === steps.length - 2) return "last";
+  if (index === 1) return "firstCut";
+  const percentLeft = (steps[index].dailyLimit * 100) / steps[0].dailyLimit;
+  if (percentLeft > 60) return "early";
+  return percentLeft > 35 ? "halfway" : "late";
+}
+
+/** The drop into a step, in units and as a whole percentage of the step before. Null for the first step. */
+export function cutInto(steps, index) {
+  if (index === 0) return null;
+  const from = steps[index - 1].dailyLimit;
+  const drop = from - steps[index].dailyLimit;
+  return { from, drop, percent: Math.round((drop * 100) / from) };
+}
