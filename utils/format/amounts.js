@@ -4,12 +4,12 @@ import { numberFormatter } from "./formatters.js";
 const QUARTERS = { 0.25: "¼", 0.5: "½", 0.75: "¾" };
 
 /** A bare figure. Pods and disposables show quarters as fractions: "1¼". */
-export function formatAmount(amount, unit) {
+export function formatAmount(amount, unit, locale) {
   if (Number.isInteger(amount) && amount < 10000) return String(amount);
   const quarter = UNITS[unit]?.grain < 1 && QUARTERS[amount % 1];
   return quarter
     ? `${Math.floor(amount) || ""}${quarter}`
-    : numberFormatter({ maximumFractionDigits: 2 }).format(amount);
+    : numberFormatter({ maximumFractionDigits: 2 }, locale).format(amount);
 }
 
 export function unitName(amount, unit) {
@@ -18,7 +18,8 @@ export function unitName(amount, unit) {
 }
 
 /** "1 pouch", "¾ pod", "1½ pods", "0 cigarettes". */
-export const formatQuantity = (amount, unit) => `${formatAmount(amount, unit)} ${unitName(amount, unit)}`;
+export const formatQuantity = (amount, unit, locale) =>
+  `${formatAmount(amount, unit, locale)} ${unitName(amount, unit)}`;
 
 /** "1 day", "3 days". */
 export const formatCount = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;

@@ -33,9 +33,8 @@ function versionOf(plan, records) {
   return 1 + sum(revisions.map((change) => change.revision)) + resumes.length;
 }
 
-/** Where a plan stands on `day`. `current` stays the zero step once the plan is completed. */
-export function timelineOf(plan, records, day) {
-  const laidOut = layOutSteps(plan, records);
+/** Where dated steps stand on `day`. `current` stays the zero step once they are completed. */
+export function standingOn(laidOut, day) {
   const completed = day > laidOut.at(-1).endDate;
   const { index: currentIndex } = stepOn(laidOut, day);
   const stateOf = ({ index }) => {
@@ -44,15 +43,20 @@ export function timelineOf(plan, records, day) {
   };
   const steps = laidOut.map((step) => ({ ...step, state: stateOf(step) }));
   return {
-    plan,
-    day,
     steps,
     current: steps[currentIndex],
     quitDate: steps.at(-1).startDate,
-    version: versionOf(plan, records),
     status: completed ? "completed" : "active",
   };
 }
+
+/** Where a plan stands on `day`. */
+export const timelineOf = (plan, records, day) => ({
+  plan,
+  day,
+  version: versionOf(plan, records),
+  ...standingOn(layOutSteps(plan, records), day),
+});
 
 /** The timeline of the latest plan, or null before one has started. */
 export function activeTimeline(records, day) {
