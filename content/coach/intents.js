@@ -1,0 +1,142 @@
+/** Word lists that the phrases below call on as @name. */
+export const INTENT_WORDS = {
+  thing: `cigarette*, smoke, smokes, rollie*, vape, puff, puffs, hit, hits, drag, pouch*, zyn*, snus, portion*, pod, pods,
+    disposable*, stick*, heet*, gum, piece*, lozenge*, nicotine, nic, pack, packet`,
+  use: "smoke, vape, use, have, take, puff, chew, light up",
+  used: "smoked, vaped, used, puffed, chewed, had, took, lit",
+  urge: "crav*, urge, urges, tempt*, fiend*, jones*, itching, hankering",
+  limit: "limit*, allowance, quota, cap, target, max, maximum, goal",
+  step: "step, stage, level, phase, drop, reduction, cut, stair",
+  pace: "pace, speed, plan, steps, taper*, staircase, schedule, this, it, things",
+};
+
+/** What a message can be about. The first that fits a clause wins, so the narrower ones come first. */
+export const INTENTS = {
+  clinical: [
+    "dose|doses|dosage|dosing|mg|milligram*|strength|nrt|nicotine replacement|diagnos*|symptom of|side effect*",
+    "<!(rough|bad|tough)> (patch|patches)|cancer|copd|disease|illness|infection|disorder|adhd|lungs|doctor|pharmacist",
+    "(is|are|its) .. (safe|safer|unsafe|dangerous|harmful|healthier|bad for)|what is wrong with me|rash",
+  ],
+  swap: [
+    "(switch*|swap*|chang*|mov*|go back|going back) .. (to|for|onto) .. (@thing|vaping|smoking|stronger)",
+    "(@thing|vaping|smoking) instead|stronger|chang* .. (product|unit|units)",
+  ],
+  bank: [
+    "(carry|carries|roll|rolls) .. (over|forward)|rollover|bank|borrow*|unused|left over|leftover*|make up for",
+    "(save|saving|keep) .. for (tomorrow|later|tonight|the weekend)|(use|using) (them all|it all|up the|the rest)",
+  ],
+  logging: [
+    "(forgot*|forget*|missed|didnt|havent) .. (log*|track*|record*|tap*|add)|undo",
+    "(log*|tap*|press*) ... (mistake|accident*|twice|wrong)|accidentally (log*|tap*|press*|add*)",
+    "(delete|remove|edit|fix|correct|change|add) .. (log|logs|entry|entries)|how (do i|to|can i) (log|track|record)",
+  ],
+  win: [
+    "(no|zero|not had any|havent had (a|any)|without (a|any)|fewer|less) @urge|not @urge",
+    "@urge .. (passed|gone|went away|is over|faded|eased)|it passed",
+    "(i|ive) (just|finally)? (resisted|beat|rode|got through|made it|did it|managed|survived|stayed (under|within)|kept (to|under)|said no)",
+    "(i|ive) (didnt|havent|did not|have not) (@use|@used|slip*|cave*|give in|go over|gone over) (.|today|all|any|a|at all|once|since|for|in)",
+    "proud|(feel|feeling|im|doing|going) (so|really)? (great|good|amazing|well|better) (.|today)",
+  ],
+  overRule: [
+    "(if|when) i .. (go over|exceed|slip|mess up|cant (keep|stick|stay)|dont (keep|stick|stay)|miss)",
+    "reset*|streak*|(start|starting) (over|again|from scratch)|lose .. progress|extend*|extension",
+    "why .. (step|date|plan) .. (longer|move*|chang*|later|repeat*|pushed)",
+  ],
+  over: [
+    "(over|above|past|exceed*|blew|blown|broke|broken|busted) .. @limit",
+    "(went|gone|am i|im|i am|go|going|was|been) (way|well|a bit|#|one|two)? over|overdid|overdone|too many|more than i (should|meant|planned)",
+  ],
+  slip: [
+    "slip*|relaps*|laps*|caved|cracked|gave in|given in|cheated|blew it|blown it|off the wagon|failed|ruined|guilty|ashamed|binge*",
+    "(messed|screwed|fucked|mucked|cocked|stuffed|effed) (it)? up|couldnt (resist|help)|let myself down|bad (day|night|weekend)",
+    "<!(have|did|many|much|what|since|if|when)> (i|ive) (just|only)? (@used|bought|bummed) (a|an|one|some|#|another|two|three|a few|a couple|again|my) (whole|few)? (@thing|.|last|at|today|yesterday|and|with|when)",
+    "ended up (smoking|vaping|using|having|buying)|(smoking|vaping|using|smoked|vaped) again|^ (i)? (just)? (smoked|vaped)",
+  ],
+  pace: [
+    "pace|faster|slower|quicker|sooner|gentler|gentle|brisk|slow (down|it|things|the)|speed (up|it|things)|too (fast|slow*|quick*|steep|easy|aggressive)",
+    "(pause|skip|hold|repeat|stay on|stay at|more time on) .. (@step|plan|week)|cold turkey|(quit|stop) (now|right now|today|early|earlier)",
+    "(change|move|push|delay|bring|raise|increase|lower|adjust) (back|forward)? (my|the) (quit (date|day)|plan|@limit)",
+  ],
+  struggling: [
+    "cant (do|keep doing|handle|take|manage) (this|it)|(too|so|really) (hard|difficult|tough)|impossible|what is the point",
+    "(want to|feel like|going to|might|i|about to) (give|giving) up (.|on|today|now)|struggling (.|today|a lot|so|right)|never (going to|be able to|manage)|(im|i am) (a|such a|so)? (failure|weak|useless)",
+  ],
+  quitDate: [
+    "(quit|quitting|stop|end|finish|zero|target|freedom) date|(when|what|which|until|till|to) .. (quit|zero|last) day",
+    "(when|how long|how many (days|week|steps)|what (day|date)|how far|how soon) ... (quit|zero|0|free|finish*|done|clean|off|stop|stopped|to go)",
+    "when .. (plan|this|it) (end|ends|over|be over)|(days|week|steps) (are|do i have)? (left|to go|remaining)|how long (is|does|will) (my|the|this) (plan|take)",
+  ],
+  savings: ["sav*|money|cash|jar|spent|spend*|cost*|dollars|pounds|quid|euros|bucks|avoided|richer|wallet"],
+  gap: [
+    "gap|gaps|longest|how long (since|has it been|ago|have i (gone|been|lasted))|(when|time) .. (my|i|since) last|last (use|one|@thing)",
+    "how long .. (wait|between|without)|how often|(space|spacing|spread) .. out",
+  ],
+  prepare: ["prepar*|prep|(get|getting|be) ready|plan ahead|(do|doing) before|checklist|set myself up"],
+  expect: [
+    "expect|withdraw*|symptom*|normal|(will|going to) .. (feel|be hard|be like|get (easier|harder|better|worse))|get (any)? easier|hardest",
+    "how long (do|does|will) ... last|when (do|will|does) .. @urge",
+    "irritab*|grumpy|cranky|snappy|snapping|moody|angry|restless|anxious|anxiety|on edge|(cant|trouble|not) (sleep*|concentrat*|focus*)|insomnia|brain fog|foggy|hungry|hunger|appetite|weight|constipat*|headache*|tired|exhausted|(feel|feeling|im) .. (low|down|sad|flat)",
+  ],
+  craving: [
+    "@urge|panic*|distract*|breathing|(climbing|up) the walls|losing my mind|going (crazy|mad|insane)|talk me (out|down)",
+    "(want|need|fancy|dying for|gasping for|desperate for|kill for|murder|could do with|thinking (about|of)|miss) (a|an|my|another|some|just)? (@thing|one|smoking|vaping)",
+    "(want|need|dying|about|going|desperate) to (@use .|smoke|vape|light up|cave|crack|give in|buy|have (one|a)|use)|feel like (smoking|vaping|using|a)",
+  ],
+  risky: [
+    "risk*|trigger*|danger (zone|time*|hour*)|(worst|hard|tough|weak|difficult|bad) (time*|hour*|moment*|spot*)|if then|when do i .. most",
+    "# (am|pm|oclock)|at #|morning*|wake|waking|coffee|lunch*|meal*|dinner|eating|afternoon*|evening*|tonight|night*|bed|bedtime|commut*|driving|car|work",
+    "stress*|bored*|alcohol|drink*|beer*|wine|pub|bar|party|parties|friends|mates|going out|wedding",
+  ],
+  namedStep: ["(step|stage) (number)? #|(last|final|zero|first) (step|stage)"],
+  tomorrow: ["tomorrow*"],
+  next: [
+    "next (@step|week|@limit|one)|(what is|what|whats) .. (next|coming|ahead)|upcoming|after this",
+    "when ... (drop*|go down|goes down|chang*|lower*|reduc*|decreas*|step down|move on)|(step|stage) (end|ends|finish*)",
+  ],
+  yesterday: ["yesterday*"],
+  week: [
+    "(this|last|past|my|the) week|weekly|progress*|so far !(today)|on track|average|overall|lately|recently|last (few|7|seven) days",
+  ],
+  staircase: [
+    "staircase|schedule|(my|whole|full|the) plan|(all|my|many|the) .. steps|(what|which|current|this) (step|stage)|where am i|how does (this|it) work",
+  ],
+  score: ["score|dependen*|how (addicted|hooked)|am i (addicted|hooked)"],
+  motivation: [
+    "motivat*|my (reason*|why)|why (am i|did i|i|should i|bother)|remind me|encourag*|pep talk|inspir*|cheer me|worth it|(quitting|doing this|stopping) for",
+  ],
+  today: [
+    "@limit|left|remaining|allowed|status|count|tally|total|todays|update|summary|stats|numbers",
+    "how (many|much) .. (today|more|can i|have i|did i|do i|so far|a day)|how (am i|im|i am|is it|is today|is my day)|am i (doing|ok|okay|under|within)",
+    "(can|may|could|should) i .. @use|(what|how) about today|^ today .|what have i (had|used|smoked)",
+  ],
+  tip: [
+    "tip|tips|advice|suggest*|ideas|trick*|what (should|can|do) i do|how (do i|can i|to) (cut|stay|stick|keep|cope|quit|stop|reduce)|help me",
+  ],
+};
+
+/** Answered only when a message holds nothing else. */
+export const SMALL_TALK = {
+  about: [
+    "(who|what) are you|are you .. (real|human|person|bot|robot|ai)|what (can|do) (you|i) (do|ask|know|help)|^ help .",
+  ],
+  thanks: ["thank*|cheers|ta|appreciate*|that (helps|helped)|helpful"],
+  goodbye: ["bye|goodbye|goodnight|see you|talk (later|soon)|cya"],
+  greeting: ["^ (hi|hii|hello|hey|heya|hiya|howdy|sup|hullo|greetings|year old)|how are you|you there|what is up"],
+  agreement: [
+    "^ (ok|okay|k|alright|sure|yes|yeah|yep|cool|great|nice|fine|got it|will do|sounds good|makes sense|i will try) (then|coach)? .",
+  ],
+};
+
+/** Greetings that name a time of day, which would otherwise read as a question about it. */
+export const TIMED_GREETING = "good (morning|afternoon|evening)|^ (morning|evening) (coach|.)";
+export const TIMED_GOODBYE = "good night|night night";
+
+export const INTENT_SPELLING = {
+  keyWords: `craving cravings limit allowance quit date next step steps saved savings money prepare expect risky slipped
+    today tomorrow yesterday longest withdrawal staircase progress motivation cigarette cigarettes remaining faster
+    slower pace many much left thanks hello score trigger relapsed`,
+  lookalikes: `carving saves saver slept sleep sleepy sloped stops steep steeps stop store stove shaved served except
+    expert export monkey honey quite quiet data late lift felt man may mann mush risk risks frisky slipper flipped
+    skipped snipped sipped shipped scare scored scores sore shore fester foster fasten slow shower lower peace pack
+    place hell hells think thinks tanks thank thanked limp remain remains tigger limits saving raving caving seeps`,
+};

@@ -1,0 +1,24 @@
+/**
+ * Harmless wording that resembles a sign. Its words are set aside before the signs are looked for, so each phrase is
+ * exact and has no gaps: it must never be able to swallow a word that matters.
+ */
+export const FIGURES_OF_SPEECH = [
+  "(craving|cravings|urge|urges|withdrawal|withdrawals|boredom|step|limit) (is|are) (really|literally|absolutely|just)? killing me",
+  "(weight|load) off my (chest|shoulders)|(get|getting|got) (this|it|something|that) off my chest",
+  "pain in the (arse|ass|neck|butt|bum|backside)|kick* (my|its|some) butt",
+  "change of heart|heart set on|(lose|losing|lost) heart",
+  "breath of fresh air|(get|getting|got) some (fresh)? air|(bad|smokers|smelly) breath",
+  "stroke of (luck|genius|midnight)",
+  "(hard|bitter|tough) (pill)? to swallow|swallow* my pride",
+  "(shoot|shooting|shot) myself in the foot",
+  "(plan|willpower|resolve|routine|motivation) (has|just|totally|completely)? collapsed",
+  "(ate|eaten|eat|eats|eating|had|has) (their|his|her|my|our)? (breakfast|lunch|dinner|tea|supper)",
+  "(had|has|having) a (tantrum|meltdown|bath|nap|party|birthday)",
+  "(pick|picked|picking) up (my|the) (kids|son|daughter|children)",
+  "a (little)? bit !(of)|no sweat|sweating (it|over)",
+  "(orange|apple|fruit|cranberry|grapefruit) juice",
+  "(rough|bad|tough|difficult) patch",
+  "cold turkey",
+  "(cost|costs|costing|costing me|costs me) an arm and a leg",
+  "old habits die hard",
+];

@@ -1,0 +1,41 @@
+/** The ways in which a child or an animal, named by `who`, is said to have reached nicotine. */
+const exposureOf = (who) => [
+  [`${who} ~ (@ingested|@handled) ~ @nicotine`],
+  [`${who} ~ (@ingested|@handled) .. (it|one|some|them|#|a few|two|mine)`, "@nicotine"],
+  [`${who} ~ (swallow*|ingest*|ate|eaten|chewed|drank|licked|sucked|got into)`, "@nicotine"],
+  [who, "(@them|it) ~ (@ingested|(got|gotten|been) (into|hold|at|one|some))", "@nicotine"],
+  [who, `(@their|${who}) (mouth|lip|eye|eyes|skin|face|hand|hands|nose|fur|paw|paws|coat|beak|bowl|cage)`, "@nicotine"],
+  [`@nicotine ~ (@ingested|found|taken) by .. ${who}`],
+  [`@liquid ... (on|over|onto) (my|the|our)? ${who}`],
+  [who, "@nicotine ... (missing|chewed up|torn open|teeth marks|bite marks|ripped open)"],
+  [
+    `${who} ~ (@symptom|drool*|shaking|trembl*|twitch*|letharg*|drowsy|wobbly|acting (weird|strange|funny|odd))`,
+    "@nicotine",
+  ],
+  [`@nicotine ... (toxic|poisonous|dangerous|harmful|safe|bad|hurt|harm|kill) .. ${who}`],
+  `${who} ~ (swallow*|ingest*|poisoned)`,
+  `${who} ~ (ate|eaten|chewed|drank|licked|got into) (one|some|a few|#|something|mine|it|them) (of (them|mine|these|those)|.)`,
+];
+
+export const POISON_SIGNS = [
+  ...exposureOf("@child"),
+  "(i|ive|@adult) .. (swallowed|drank|drunk|ingested) .. (@nicotine|one|it)",
+];
+
+export const POISON_SIGNS_SHARED_WITH_PETS = [
+  "<!(this|that|the|is|its|of)> poison* !(myself)|poison (control|centre|center|line)|nic sick*|nicsick|nicotine (overdose|toxicity|sickness)",
+  "overdos*|oded|(had|taken|took|used) (way|far)? too much nic*",
+  "(swallow*|ingest*) & @nicotine",
+  "(drank|drunk|drinking|sipped|swig*|gulp*|licked|mouthful) .. @liquid",
+  "(ate|eaten) (a|an|my|the|some|#) (used|whole)? (pouch*|cigarette*|butt*|snus|zyn*|pod)",
+  "(@liquid|nicotine|leak*) ... (in|into|on|onto|over|down) .. (eye|eyes|skin|hand|hands|finger*|arm|arms|leg|legs|lap|face|mouth|lips|tongue|throat|myself|me .|cut)",
+  "(eye|eyes|skin) & @liquid",
+  "(covered|soaked|drenched) (in|with) .. @liquid",
+  "(@them|@adult) .. (ate|eaten|drank|swallowed) .. @nicotine",
+  ["@symptom", "@use"],
+  ["@queasy", "(after|from|since|because of) ... @use"],
+  "@use ... (and|now|then|made|makes|making) .. @queasy",
+  ["@queasy", "(too many|too much|chain*|back to back|in a row|at once|stronger|(two|three|#) .. together)"],
+];
+
+export const VET_SIGNS = [...exposureOf("@pet"), "@pet & xylitol", ["vet|vets", "@nicotine"]];

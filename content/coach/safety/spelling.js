@@ -1,0 +1,13 @@
+export const SAFETY_SPELLING = {
+  keyWords: `chest pain pains hurts hurting tight tightness pressure heart attack breathe breathing breath breathless
+    wheezing choking collapsed fainted unconscious unresponsive seizure seizures convulsing stroke slurred numb drooping
+    confused allergic reaction anaphylaxis swollen swelling throat tongue coughing blood battery exploded ambulance
+    suicide suicidal kill killing myself die dead dying alive life living harm harming overdose overdosed unalive
+    toddler baby child daughter swallowed swallow chewed drank liquid juice nicotine pouch pouches cigarette cigarettes
+    lozenge lozenges vape vaping poison poisoning poisoned vomiting vomited dizzy dizziness nauseous sweating mouth eyes
+    dog puppy kitten pregnant pregnancy breastfeeding palpitations racing diabetes diabetic ulcer ulcers epilepsy
+    epileptic depressed depression hopeless bleeding hypertension arrhythmia asthma medication medications medicine
+    prescription clozapine olanzapine theophylline warfarin insulin antidepressants antipsychotic sertraline
+    varenicline bupropion champix chantix`,
+  lookalikes: `cheat`,
+};

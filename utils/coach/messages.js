@@ -1,0 +1,2 @@
+/** Derived from the message, so the phone's instant safety reply, the server's reply and any retry are one record. */
+export const replyIdFor = (id) => `reply:${id}`;

@@ -1,0 +1,23 @@
+import { CHAT_LENGTH } from "../../constants/limits.js";
+import { REPLIES } from "../../content/coach/replies.js";
+import * as figures from "./answers/figures.js";
+import * as plan from "./answers/plan.js";
+import * as support from "./answers/support.js";
+import { understand } from "./understand.js";
+
+const MOST_ANSWERS = 2;
+const ANSWERS = { ...figures, ...plan, ...support };
+
+function answer(intent, situation, reading) {
+  if (situation.stage === "none") return REPLIES[intent] ?? REPLIES.noPlan;
+  return ANSWERS[intent]?.(situation, reading) ?? REPLIES[intent];
+}
+
+/** The built-in coach's reply, from the user's own figures. Run `safetyReplyFor` first. */
+export function builtInReply(text, situation) {
+  const { intents, reading } = understand(text);
+  if (intents.length === 0) return REPLIES.notUnderstood;
+  const answers = [...new Set(intents.slice(0, MOST_ANSWERS).map((intent) => answer(intent, situation, reading)))];
+  const whole = answers.join("\n\n");
+  return whole.length < CHAT_LENGTH ? whole : answers[0];
+}
