@@ -138,5 +138,6 @@ export const INTENT_SPELLING = {
   lookalikes: `carving saves saver slept sleep sleepy sloped stops steep steeps stop store stove shaved served except
     expert export monkey honey quite quiet data late lift felt man may mann mush risk risks frisky slipper flipped
     skipped snipped sipped shipped scare scored scores sore shore fester foster fasten slow shower lower peace pack
-    place hell hells think thinks tanks thank thanked limp remain remains tigger limits saving raving caving seeps`,
+    place hell hells think thinks tanks thank thanked limp remain remains tigger limits saving raving caving seeps
+    father fatter save slave shave swore scope snore sores released shaving slapped sites stems reminding`,
 };

@@ -21,7 +21,13 @@ function wordsOf(text) {
 }
 
 const squeezed = (word) => word.replace(/(.)\1+/g, "$1");
-const soundOf = (word) => squeezed(word.replace(/ph/g, "f").replace(/[cz]/g, "s")).replace(/(?!^)[aeiouyw]+/g, "a");
+const soundOf = (word) =>
+  squeezed(
+    word
+      .replace(/ph/g, "f")
+      .replace(/z|c(?=[eiy])/g, "s")
+      .replace(/c/g, "k"),
+  ).replace(/(?!^)[aeiouyw]+/g, "a");
 const withoutOneLetter = (word) => [...word].slice(1).map((_, at) => word.slice(0, at + 1) + word.slice(at + 2));
 const withTwoSwapped = (word) =>
   [...word].slice(1).map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
@@ -41,7 +47,8 @@ export function spellerOf({ keyWords, lookalikes }) {
   return (word) => {
     if (known.has(word) || word.length > LONGEST_WORD) return word;
     const slip = [word, ...withoutOneLetter(word)].find((form) => slipped.has(form));
-    return jumbled.get(word) ?? jumbled.get(squeezed(word)) ?? slipped.get(slip) ?? sounded.get(soundOf(word)) ?? word;
+    const bySound = word.length >= BY_SOUND_FROM ? sounded.get(soundOf(word)) : undefined;
+    return jumbled.get(word) ?? jumbled.get(squeezed(word)) ?? slipped.get(slip) ?? bySound ?? word;
   };
 }
 

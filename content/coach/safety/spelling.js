@@ -9,5 +9,10 @@ export const SAFETY_SPELLING = {
     epileptic depressed depression hopeless bleeding hypertension arrhythmia asthma medication medications medicine
     prescription clozapine olanzapine theophylline warfarin insulin antidepressants antipsychotic sertraline
     varenicline bupropion champix chantix`,
-  lookalikes: `cheat`,
+  lookalikes: `doing drying hear heard heat hearty drink drunk drawn drain hours hunts huts selling sailing spelling smelling
+    sealing month moth moths sitting setting swearing seating sweeting paris pants plans paint plain pins pairs paints
+    pans pints pines prison potion piston shallow strike stoke hearing bloody blond bloom brood punch porch pooch loving
+    liking lining hunting threat alien alike chill chili dropping dripping drooling attach homeless explored breast breach
+    cheat cheats chess crest chefs depressing confessed relation peaches punches batter thigh tights breeding raging
+    raving rating meditation`,
 };
