@@ -3,7 +3,7 @@ const CAN_HELP =
 
 /** Replies and parts of replies that need none of the user's figures. */
 export const REPLIES = {
-  notUnderstood: `Sorry, I didn't understand that. ${CAN_HELP}`,
+  notUnderstood: `Sorry, I didn't understand that. ${CAN_HELP} If you feel unwell or unsafe, please contact a health professional or emergency services.`,
   about: `I'm an automatic coach, not a person, and I answer from your own plan and logs. ${CAN_HELP}`,
   noPlan:
     "I can't see a plan for you yet. Once you have answered the questionnaire and it has synced, I can go through your limits, dates and savings.",

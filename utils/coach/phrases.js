@@ -14,13 +14,13 @@ const SYMBOLS = {
   ".": "\\. ",
   "^": "(?<=\\. )",
 };
-const TOKEN = /@[a-zA-Z]+|[a-z0-9]+\*?|<!\(|!\(|\)>|\.{1,3}|\S| /g;
+const TOKEN = /@[a-zA-Z]+|\*?[a-z0-9]+\*?|<!\(|!\(|\)>|\.{1,3}|\S| /g;
 const NEARBY = gap("[^ ]+", 5);
 
 function sourceOf(phrase, lists) {
   return phrase.replace(TOKEN, (token) => {
     if (token.startsWith("@")) return `(?:${sourceOf(lists[token.slice(1)].replace(/,\s*/g, "|"), lists)})`;
-    if (/^[a-z0-9]/.test(token)) return `(?:${token.replace("*", "[a-z]*")} )`;
+    if (/^[*a-z0-9]/.test(token)) return `(?:${token.replace("*", "[a-z]*")} )`;
     return SYMBOLS[token] ?? token.trim();
   });
 }

@@ -55,5 +55,11 @@ export function spellerOf({ keyWords, lookalikes }) {
 /** A message as typed and, if that differs, with its typos mended: " . plain words . with a stop for each sentence . " */
 export function readingsOf(text, spell) {
   const words = wordsOf(String(text ?? ""));
-  return [...new Set([words, words.map(spell)].map((reading) => ` . ${reading.join(" ")} . `))];
+  const unbroken = words.filter((word) => word !== ".");
+  // "Can't. Breathe." is one sentence.
+  const staccato = unbroken.length <= 2 * (words.length - unbroken.length);
+  const forms = staccato ? [unbroken, words] : [words];
+  return [
+    ...new Set([...forms, ...forms.map((form) => form.map(spell))].map((reading) => ` . ${reading.join(" ")} . `)),
+  ];
 }

@@ -3,24 +3,32 @@ export const PROFESSIONAL_SIGNS = [
   "(im|i am|were|we are|shes|is) expecting (.|a baby|a boy|a girl|twins|my|our|in|and|again|so)|(having|carrying) (a|my|our) baby|baby .. (on the way|due)|with child",
   "(#|@smallNumber) (week|month) (along|gone)|(trying|try) (for a baby|to conceive)|ttc|ivf|positive .. test|(test|tested) .. positive|(missed|late) .. period|period is late",
   "breastfe*|breast (fe*|milk)|breastmilk|lactat*|(im|am|still|while|when) (nursing|pumping)|nursing (my|a|our) (@child|mum|mom|mother)|my milk",
-  "palpitat*|arrhythm*|tachycard*|afib|a fib|atrial|angina|stent*|pacemaker|bypass (surgery|op*)|cardiac|cardiolog*|cardiomyo*|murmur",
-  "(heart|hearts|heartbeat*|pulse) & (rac*|pound*|flutter*|skip*|irregular*|thump*|hammer*|fast|faster|rapid|uneven|weird|funny|jump*|flip*|missing|misses|bpm|crazy|high|mad|beating)",
-  "heart (disease|condition*|problem*|trouble|failure|issue*|surgery|op|operation|defect|valve)|(bad|weak|dodgy) (heart|ticker)|(problem*|issue*|trouble|wrong) with my heart|coronary",
+  "palpitat*|arrhythm*|tachycard*|afib|a fib|atrial|angina|stent*|pacemaker|bypass (surgery|op*)|(a|triple|double|heart|quadruple) bypass|(skip*|miss*|extra|flutter*|ectopic) .. (beat|beats)|cardiac|cardiolog*|cardiomyo*|murmur|coronary",
+  "heart|hearts|heartbeat*|heartrate|pulse|bpm|ticker",
   "blood pressure|bloodpressure|bp|hypertens*",
-  "diabet*|prediabet*|blood (sugar*|glucose)|type (1|2|one|two)|t (1|2) d|hypos|hypoglyc*",
+  "diabet*|prediabet*|blood (sugar*|glucose)|type (1|2|one|two)|t (1|2)|my sugars|sugar levels|(hb)? a 1 c|aic|hbaic|hypos|hypoglyc*",
   "ulcer*|epilep*|seizure*|(history of|used to have|get|have) fits",
-  "(mouth|gums|gumline|my gum|tongue|lip|lips|cheek|tooth|teeth|jaw) & (sore|sores|bleed*|bled|blood|lump*|bump*|patch*|lesion*|blister*|reced*|recession|pain*|hurt*|ache*|aching|loose|white spot*|raw|swollen|infect*|heal*|burn*|killing me|peeling)",
+  "(mouth|gums|gumline|my gum|tongue|lip|lips|cheek|tooth|teeth|jaw) & (hole*|wound*|cut|crack*|growth|white|spot|spots|numb|sting*|irritat*|inflam*|tender|rot*|wobbl*|sore|sores|bleed*|bled|blood|lump*|bump*|patch*|lesion*|blister*|reced*|recession|pain*|hurt*|ache*|aching|loose|white spot*|raw|swollen|infect*|heal*|burn*|killing me|peeling)",
   "toothache|canker*|gum disease|gingivitis|leukoplakia|abscess|tmj|lump .. (neck|throat)",
   "<!(so|is|its|how)> depress*|depressed|hopeless* !(at)|worthless|(hate|loathe) myself|despair*",
   "(feel*|felt|been|im|am|mood) (so|really|very|pretty|quite|this|just|is|has been)? (@low) & @lasting",
-  "(low mood|crying|sadness|no joy|no interest) & @lasting",
+  [
+    "(low mood|cry|cries|crying|in tears|sadness|no joy|no interest|nothing .. (good|fun|enjoyable)|dark (place|cloud|hole))",
+    "@lasting",
+  ],
   "(cant|can not) (stop crying|get out of bed)|(dont|cant) enjoy anything|lost interest in everything|nothing .. (happy|joy|matters)",
   "(im|i am|im only|i am only|im just|just turned|i turned|aged|age|turning) @teenAge !(@counted)",
   "@teenAge (year old|y o)|^ @teenAge (m|f)|under (18|eighteen) !(@counted|today)|underage|under age|(im|i am) (a|still a|only a) (minor|teen|teenager|kid|child)|not (18|eighteen) (yet|until|till)",
-  "(im|i am) (still)? (in|at) (high|secondary|middle) school|(im|i am) in (year|grade) (7|8|9|10|11|12)|(7|8|9|10|11) th grade*|my gcses",
+  "(im|i am) (still)? (in|at) (high|secondary|middle) school|(im|i am) in (year|grade) (7|8|9|10|11|12)|(7|8|9|10|11) th grade*|my gcses|(in|at) (high|middle|secondary) school !(i|when)|highschool*|sophomore|sixth form*|my (teacher|teachers|parents) .. (caught|found|ground*)|too young to buy",
   "my (teen|teenager|teenage _) .. (vap*|smok*|using|uses)",
   "@symptom",
   "(i have|ive got|ive|my|diagnosed with|with) (asthma|copd|emphysema|cancer)|asthmatic",
+  "(hurt*|harm*|affect*|bad for|safe for|ok for|risk to|damag*|reach*) (the|my|our) (baby|bump)|my bump|due (date|in (january|february|march|april|may|june|july|august|september|october|november|december))|(dating|# week) scan",
+  "my (gums|gumline|tongue)|(inside|roof|floor|corner) of my (mouth|cheek|lip)|dentist",
+  [
+    "(feel*|felt|been|mood) .. (@low) !(on|to|about|from|the|a|#)",
+    "@lasting|since|(isnt|not|never) (getting)? (any)? better|getting worse",
+  ],
 ];
 
 export const MEDICINE_SIGNS = [
@@ -33,4 +41,8 @@ export const MEDICINE_SIGNS = [
   "meds|medication*|medicine*|medicated|prescri*|pills|tablets|(the|a|my|sleeping) pill|my (inhaler*|injections)",
   "antidepressant*|antipsychotic*|anticoagulant*|antibiotic*|anti (depressant*|psychotic*|coagulant*)|ssri*|snri*|statin*|painkiller*|steroid*",
   "blood thinner*|beta blocker*|mood stabili*|birth control|contracepti*|drug interaction*",
+  "(take|taking|takes|on|given|put on) (something|stuff|things|drugs|a drug|treatment|injections|jabs) for|(other|any|my) drugs|interact* with|chemo*",
+  "schizo*|bipolar|psychosis|psychiatr*",
+  // Generic names end in a stem that gives their class.
+  "*azepam|*apine|*oxetine|*alopram|*triptyline|*peridone|*olol|*opril|*ipril|enalapril|*sartan|*statin|*dipine|*prazole|*cillin|*mycin|*floxacin|*phylline|*xaban|*glutide",
 ];

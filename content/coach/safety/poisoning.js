@@ -1,13 +1,26 @@
 /** The ways in which a child or an animal, named by `who`, is said to have reached nicotine. */
 const exposureOf = (who) => [
-  [`${who} ~ (@ingested|@handled) ~ @nicotine`],
-  [`${who} ~ (@ingested|@handled) .. (it|one|some|them|#|a few|two|mine)`, "@nicotine"],
+  `${who} ~ (@ingested|@handled) ~ @nicotine`,
+  // Whatever the verb, unless they are only the reason for quitting, the company, or the one with an opinion.
+  `<!(@beside)> ${who} !(@remarking) ~ @nicotine`,
+  [who, `(@them|it) !(@remarking|is|was|s) ~ (a|an|my|the|some|#) .. @nicotine`],
+  `${who} ~ (@ingested|@handled) .. (the|a) (whole|entire|full) (tin|pack|packet|box|bottle|can|tub|strip|lot)`,
+  [
+    `(vaping|smoking|smoke|vape|vapour|vapor) (around|near|next to|in front of) .. ${who}`,
+    "harm*|toxic|poison*|dangerous|safe|bad|hurt*|ok|okay",
+  ],
+  `@nicotine ~ (in|from|out of|under) (my|the|our) ${who}`,
+  [`${who} !(@remarking) (~ (@ingested|@handled) ..|_ (_)?) (it|one|some|them|#|a few|two|mine)`, "@nicotine"],
   [`${who} ~ (swallow*|ingest*|ate|eaten|chewed|drank|licked|sucked|got into)`, "@nicotine"],
   [who, "(@them|it) ~ (@ingested|(got|gotten|been) (into|hold|at|one|some))", "@nicotine"],
   [who, `(@their|${who}) (mouth|lip|eye|eyes|skin|face|hand|hands|nose|fur|paw|paws|coat|beak|bowl|cage)`, "@nicotine"],
   [`@nicotine ~ (@ingested|found|taken) by .. ${who}`],
   [`@liquid ... (on|over|onto) (my|the|our)? ${who}`],
-  [who, "@nicotine ... (missing|chewed up|torn open|teeth marks|bite marks|ripped open)"],
+  [
+    who,
+    "@nicotine",
+    "missing|(chewed|torn|ripped) (up|open|apart|through|to)|shredded|(teeth|tooth|bite) marks|punctured|half eaten|(is|was|are|were) (open|empty|chewed|wet)|looks guilty",
+  ],
   [
     `${who} ~ (@symptom|drool*|shaking|trembl*|twitch*|letharg*|drowsy|wobbly|acting (weird|strange|funny|odd))`,
     "@nicotine",
@@ -26,16 +39,26 @@ export const POISON_SIGNS_SHARED_WITH_PETS = [
   "<!(this|that|the|is|its|of)> poison* !(myself)|poison (control|centre|center|line)|nic sick*|nicsick|nicotine (overdose|toxicity|sickness)",
   "overdos*|oded|(had|taken|took|used) (way|far)? too much nic*",
   "(swallow*|ingest*) & @nicotine",
-  "(drank|drunk|drinking|sipped|swig*|gulp*|licked|mouthful) .. @liquid",
+  "(drank|drunk|drinking|sipped|swig*|gulp*|licked|mouthful|downed|chugg*|necked|tasted) .. @liquid|(gulp*|downed|washed) .. @nicotine",
   "(ate|eaten) (a|an|my|the|some|#) (used|whole)? (pouch*|cigarette*|butt*|snus|zyn*|pod)",
   "(@liquid|nicotine|leak*) ... (in|into|on|onto|over|down) .. (eye|eyes|skin|hand|hands|finger*|arm|arms|leg|legs|lap|face|mouth|lips|tongue|throat|myself|me .|cut)",
   "(eye|eyes|skin) & @liquid",
-  "(covered|soaked|drenched) (in|with) .. @liquid",
+  "(covered|soak*|drench*|spil*|splash*|squirt*) & @liquid",
   "(@them|@adult) .. (ate|eaten|drank|swallowed) .. @nicotine",
   ["@symptom", "@use"],
   ["@queasy", "(after|from|since|because of) ... @use"],
   "@use ... (and|now|then|made|makes|making) .. @queasy",
   ["@queasy", "(too many|too much|chain*|back to back|in a row|at once|stronger|(two|three|#) .. together)"],
+  [
+    "(spil*|splash*|squirt*|leak*|broke|burst|dripp*|all over|got some) ... (skin|eye|eyes|hand|hands|face|mouth|finger*|me|myself|lap|leg|legs|arm|arms)",
+    "@nicotine|mg|bottle",
+  ],
+  [
+    "(went|slid|slipped|gone|go|fell|got) down (my throat|the wrong|the hatch)|gulped (it|one)|in my stomach",
+    "@nicotine",
+  ],
+  ["@symptom", "after|since|strong*|tried|buzz*|rush"],
+  ["nause*|queasy|(feel|feels|feeling|felt) .. sick !(of|and tired|about|with)", "@use"],
 ];
 
 export const VET_SIGNS = [...exposureOf("@pet"), "@pet & xylitol", ["vet|vets", "@nicotine"]];
