@@ -1,3 +1,6 @@
+import { formatCount } from "../format/amounts.js";
+import { daysBetween } from "../time/days.js";
+
 /** A step's place in the plan. Only "last" looks ahead, so a new pace never renames the steps behind the current one. */
 export function stageOf(steps, index) {
   if (index === steps.length - 1) return "zero";
@@ -15,4 +18,12 @@ export function cutInto(steps, index) {
   const from = steps[index - 1].dailyLimit;
   const drop = from - steps[index].dailyLimit;
   return { from, drop, percent: Math.round((drop * 100) / from) };
+}
+
+/** How far off a step's start or end is, in words. Days left include today. */
+export function timingOf({ day }, { state, startDate, endDate }) {
+  if (state === "current") return day === endDate ? "Last day" : `${daysBetween(day, endDate) + 1} days to go`;
+  const days = state === "done" ? daysBetween(endDate, day) : daysBetween(day, startDate);
+  if (state === "done") return days === 1 ? "Ended yesterday" : `Ended ${formatCount(days, "day")} ago`;
+  return days === 1 ? "Starts tomorrow" : `Starts in ${formatCount(days, "day")}`;
 }

@@ -1,18 +1,81 @@
-import { briefingFor } from "./briefing.js";
+import { CAUTIONS } from "../../content/guidance/cautions.js";
+import { CUT_NOTES, STAGE_NAMES } from "../../content/guidance/changes.js";
+import { EXPECTATIONS } from "../../content/guidance/expectations.js";
+import { QUIT_GUIDE } from "../../content/guidance/quitGuide.js";
+import { daysBetween } from "../time/days.js";
+import { checklistOf } from "./actions.js";
+import { briefingOf } from "./briefing.js";
+import { dayAtLimit } from "./dayAtLimit.js";
+import { gainsOf, ledgerThrough } from "./gains.js";
+import { ifThenPlans } from "./ifThen.js";
+import { secondRoundOf, suggestionsFor } from "./moments.js";
 import { usualPattern } from "./pattern.js";
+import { progressOf } from "./progress.js";
+import { situationsUpTo } from "./situation.js";
+import { cutInto, timingOf } from "./stage.js";
+import { suppliesFor } from "./supplies.js";
+import { tickedIn } from "./ticks.js";
 import { timetableOf } from "./timetable.js";
+import { allFitting, fill, firstFitting, holds } from "./wording.js";
 
 export { briefingFor } from "./briefing.js";
 export { ifThenAt } from "./ifThen.js";
 
+const noticesOf = ({ index, traits, words }) =>
+  EXPECTATIONS.map((entries) => entries.filter(([condition]) => holds(condition, traits)))
+    .filter((fitting) => fitting.length > 0)
+    .map((fitting) => fitting[index % fitting.length])
+    .map(([, title, text, lasts]) => ({ title, text: fill(text, words), lasts }));
+
+function quitGuideOf({ quitDate, day }, situation) {
+  const sinceQuit = daysBetween(quitDate, day);
+  return QUIT_GUIDE.map(({ key, title, days, lines }) => ({
+    key,
+    title,
+    now: Boolean(days) && sinceQuit >= days[0] && sinceQuit <= days[1],
+    lines: allFitting(lines, situation),
+  }));
+}
+
+/**
+ * Everything that is said about one step, from `{ timeline, index, profile, records, summaries, today }`. `expect` and
+ * `actions` are the plain texts of `notices` and `checklist`. docs/step-guidance.md describes the rest.
+ */
 export function stepDetail(input) {
-  const { timeline, index, profile } = input;
+  const { timeline, index, profile, records } = input;
+  const step = timeline.steps[index];
+  const situations = situationsUpTo(timeline, index, profile);
+  const situation = situations.at(-1);
   const pattern = usualPattern(input);
+  const timetable = timetableOf(timeline, index, profile, pattern);
+  const ledger = ledgerThrough(input, step);
+  const notices = noticesOf(situation);
+  const checklist = checklistOf(situations, tickedIn(timeline, index, records));
   return {
-    briefing: briefingFor(timeline, index, profile),
-    expect: ["A lower limit can bring a few restless days."],
-    actions: ["Log each use as it happens."],
-    hourly: timetableOf(timeline, index, profile, pattern).hourly,
+    ...briefingOf(situations),
+    expect: notices.map(({ title, text, lasts }) => `${title}. ${text} (${lasts}.)`),
+    actions: checklist.map(({ text }) => text),
+    hourly: timetable.hourly,
     basis: pattern.basis,
+    stage: situation.stage,
+    change: {
+      stageName: STAGE_NAMES[situation.stage],
+      timing: timingOf(timeline, step),
+      cut: cutInto(timeline.steps, index),
+      note: firstFitting(CUT_NOTES, situation),
+    },
+    notices,
+    day: dayAtLimit(input, step, situation, pattern, timetable),
+    checklist,
+    supplies: timetable.pastPack ? null : suppliesFor(timeline, step, situation),
+    caution: firstFitting(CAUTIONS, situation),
+    ifThen: ifThenPlans(input).map((plan) => ({
+      ...plan,
+      suggestions: suggestionsFor(plan.block, pattern.active, situation),
+    })),
+    gains: gainsOf(input, step, ledger),
+    progress: progressOf(input, step, ledger),
+    secondRound: secondRoundOf(input, step, situation, pattern, timetable.even),
+    quitGuide: situation.stage === "zero" ? quitGuideOf(timeline, situation) : null,
   };
 }

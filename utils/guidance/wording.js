@@ -1,3 +1,14 @@
+import { UNITS } from "../../constants/products.js";
+import { VOCABULARY } from "../../content/guidance/vocabulary.js";
+import { formatQuantity } from "../format/amounts.js";
+
+/** The placeholders that need only a unit and a limit. */
+export const productWords = (unit, limit) => ({
+  ...VOCABULARY[unit],
+  many: UNITS[unit].many,
+  limit: formatQuantity(limit, unit),
+});
+
 /** Puts values into a text's {placeholders}. A capital, as in {Kit}, capitalises the value. */
 export const fill = (text, values) =>
   text.replace(/\{(\w)(\w*)\}/g, (_placeholder, initial, rest) => {
@@ -17,3 +28,21 @@ export const allFitting = (pairs, { traits, words }) =>
   pairs.filter(([condition]) => holds(condition, traits)).map(([, text]) => fill(text, words));
 
 export const firstFitting = (pairs, situation) => allFitting(pairs, situation)[0] ?? null;
+
+/**
+ * Hands out the ids of themes or actions along a plan. Each call gives the first that fits and is unused, or with `reuse`
+ * the one used longest ago. A step's share depends only on the steps before it.
+ */
+export function dealer(entries) {
+  const unused = Object.keys(entries);
+  const used = [];
+  return ({ traits }, { reuse = false } = {}) => {
+    for (const pile of reuse ? [unused, used] : [unused]) {
+      const place = pile.findIndex((id) => holds(entries[id].when ?? entries[id][0], traits));
+      if (place < 0) continue;
+      used.push(...pile.splice(place, 1));
+      return used.at(-1);
+    }
+    return null;
+  };
+}

@@ -1,0 +1,59 @@
+export const LIP_ACTIONS = {
+  "pouch-strength": [
+    "pouch baseline",
+    "Find the milligrams per pouch on your tin, and note it. Dots and words like “strong” differ between brands.",
+  ],
+  "pouch-one-tin": ["pouch baseline", "Collect the tins from your desk, bag and bedside, and keep just one open."],
+  "pouch-day-tin": ["pouch firstCut|early", "When you get up, put {limit} in an empty tin, and carry only that one."],
+  "pouch-stand-in": [
+    "pouch firstCut|early",
+    "Get some nicotine-free pouches or strong mints for the times in between.",
+  ],
+  "pouch-multipack": ["pouch early|halfway", "Cancel any repeat order, and buy single tins of the same strength."],
+  "pouch-task": [
+    "pouch early|halfway",
+    "Choose one task that you always start with a pouch, and do its first 20 minutes without.",
+  ],
+  "pouch-flavour": ["pouch halfway|late", "Make your next tin a flavour that you like less, and no stronger."],
+  "pouch-locker": [
+    "pouch halfway|late",
+    "Leave the tin in a locker, a coat or another room, so that each pouch takes a walk.",
+  ],
+  "pouch-last-tin": ["pouch last", "Count the pouches that this step needs into one tin, and get rid of the rest."],
+  "pouch-shops": ["pouch zero", "Close your account with any shop that sends you pouches or offers."],
+
+  "snus-size": [
+    "snus baseline",
+    "Note your portion size and strength. If you use loose snus, keep each pinch the same size.",
+  ],
+  "snus-lid": ["snus baseline", "At bedtime, check the used portions in the lid against your log, then empty it."],
+  "snus-day-tin": [
+    "snus firstCut|early",
+    "Each day, take {limit} from the fridge in a spare tin, and leave the rest there.",
+  ],
+  "snus-mix": ["snus firstCut|early", "Buy a tin of nicotine-free snus, for when it is only your lip that is asking."],
+  "snus-no-roll": ["snus early|halfway", "Buy single tins from now on, and never a roll."],
+  "snus-coffee": ["snus early|halfway", "Have one coffee or tea a day with an empty lip, from first sip to last."],
+  "snus-freezer": [
+    "snus halfway|late",
+    "Clear the reserve out of the fridge and freezer, down to what this step needs.",
+  ],
+  "snus-lend": ["snus halfway|late", "Tell whoever you swap portions with that you are neither lending nor borrowing."],
+  "snus-last-tin": ["snus last", "Count out this step’s portions, and write your quit date on the lid."],
+  "snus-fridge": ["snus zero", "Put something that you like to eat on the shelf where the snus was."],
+
+  "lip-other-side": [
+    "lip early|halfway",
+    "Put each {use} on the other side of your lip, so that you notice it is there.",
+  ],
+  "lip-bedside": ["lip early", "Move the tin away from your bed, and never doze off with one in."],
+  "lip-meals": ["lip early|halfway", "After a meal, clear up and wait a quarter of an hour before any {use}."],
+  "lip-ten-less": ["lip halfway|late", "Take each {use} out while it still has some taste, and bin it at once."],
+  "lip-toothpicks": [
+    "lip halfway|late",
+    "Fill an empty tin with toothpicks or mints, and carry it in the usual pocket.",
+  ],
+  "lip-bare": ["lip late|last", "Spend one gap a day with nothing under your lip, not even a stand-in."],
+  "lip-dentist": ["lip late", "Book a dental check for after your quit date, and mention any sore patches."],
+  "lip-crunch": ["lip last|zero", "Stock up on things to chew: sugar-free gum, carrots, sunflower seeds."],
+};

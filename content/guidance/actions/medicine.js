@@ -1,0 +1,73 @@
+// Gum and lozenges are medicines. Nothing here gives a dose or a strength, or leans on the timetable.
+export const MEDICINE_ACTIONS = {
+  "med-pack-maximum": [
+    "medicine pastDailyMaximum",
+    "Show a pharmacist your pack and your log, and ask about the amount that you use.",
+  ],
+  "med-course": [
+    "medicine baseline",
+    "If you stopped smoking in the last 12 weeks, ask a pharmacist before you cut down.",
+  ],
+
+  "gum-technique": [
+    "gum baseline",
+    "Read the pack again, and check your method: chew a little, then rest it in your cheek.",
+  ],
+  "gum-cut-strip": ["gum firstCut|early", "Cut {limit} off the blister strip each day, and carry only those."],
+  "gum-drinks": [
+    "gum firstCut|early",
+    "Keep food and drink out of the 15 minutes before a piece, so that it works as it should.",
+  ],
+  "gum-pockets": [
+    "gum early|halfway",
+    "Put ordinary gum in the pocket that you reach for, and the nicotine gum somewhere awkward.",
+  ],
+  "gum-plain-first": ["gum early|halfway", "When you want a piece, chew an ordinary one for ten minutes first."],
+  "gum-desk": ["gum halfway", "Take the nicotine gum out of your desk and car, and leave mints there."],
+  "gum-shorter": [
+    "gum halfway|late",
+    "Take each piece out a few minutes sooner than usual, and wrap it before you bin it.",
+  ],
+  "gum-jaw": ["gum late", "Give your jaw an hour off each day, with no gum of either kind."],
+  "gum-last-strip": ["gum last", "Count out the pieces that this step needs, and put the box out of the way."],
+  "gum-plain-stock": [
+    "gum zero",
+    "Buy a week of ordinary gum in two flavours. Keep it from dogs: xylitol poisons them.",
+  ],
+
+  "loz-technique": [
+    "lozenge baseline",
+    "Read the pack again, and check your method: let it dissolve, without chewing.",
+  ],
+  "loz-day-tube": ["lozenge firstCut|early", "Keep just {limit} in the tube that you carry, and refill it once a day."],
+  "loz-no-chain": ["lozenge firstCut|early", "Follow each lozenge with a glass of water, never with another lozenge."],
+  "loz-rank": [
+    "lozenge early|halfway",
+    "List your daily lozenges from easiest to hardest, and cross off from the top.",
+  ],
+  "loz-mint-first": ["lozenge early|halfway", "When you want a lozenge, let a mint dissolve completely first."],
+  "loz-bedside": ["lozenge halfway", "Move the lozenges from your bedside and desk to one high cupboard."],
+  "loz-tea": ["lozenge halfway|late", "Replace one regular lozenge with a mint tea, sipped for just as long."],
+  "loz-empty-mouth": ["lozenge late", "Spend an hour a day with nothing in your mouth, not even a mint."],
+  "loz-last-tube": ["lozenge last", "Count out the lozenges that this step needs, and buy no more."],
+  "loz-mint-stock": ["lozenge zero", "Buy a week of sugar-free mints, in a pack that looks nothing like the lozenges."],
+
+  "med-small-box": ["medicine early|halfway", "Buy the small box next time, and cancel any repeat order."],
+  "med-concentrate": [
+    "medicine halfway|late",
+    "Start one piece of hard work a day with only a glass of water beside you.",
+  ],
+  "med-smoking-check": [
+    "medicine halfway|late",
+    "If you used to smoke, ask yourself whether cigarettes are tempting again. If so, see a pharmacist before the next cut.",
+  ],
+  "med-short-trip": ["medicine late", "Run one errand a day without any {many} on you."],
+  "med-fallback": [
+    "medicine last",
+    "Agree with a pharmacist what you will do if you want to smoke after your quit date.",
+  ],
+  "med-leftovers": [
+    "medicine zero",
+    "Give the leftover {many} to someone you trust, or shut them away from children and pets.",
+  ],
+};

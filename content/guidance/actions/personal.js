@@ -1,0 +1,102 @@
+/** Changes to the day, chosen from the user's answers. */
+export const ROUTINE_ACTIONS = {
+  "night-meal": [
+    "night !zero !baseline",
+    "Fix a time for a real meal in the middle of your night, and eat it away from {kit}.",
+  ],
+  "night-home": [
+    "night !zero !baseline",
+    "Plan a wind-down for the end of your night with no nicotine in it: food, a shower, a dark room.",
+  ],
+  "night-days-off": [
+    "night halfway|late",
+    "Decide how the limit will work on days when your sleep flips. It still runs midnight to midnight.",
+  ],
+  "wake-order": [
+    "soonAfterWaking !baseline !zero",
+    "Choose what fills the first {wait} after you wake: a shower, food, a walk.",
+  ],
+  "risky-ready": [
+    "risky !baseline !zero",
+    "Just before {riskyStart} each day, put {kit} away and get a drink of water.",
+  ],
+  "ill-plan": [
+    "ill halfway|late",
+    "You use nicotine even when ill, so put together a sick-day kit: throat sweets, tea, something to watch.",
+  ],
+  "find-hard-hour": [
+    "!risky early|halfway",
+    "Find your busiest hour in the Day log, and add it to your risky hours in Settings.",
+  ],
+  "move-daily": ["!baseline !zero", "Work out a brisk five-minute walk from your door, for when an urge won’t shift."],
+  "snack-box": [
+    "halfway|late|last",
+    "Stock up on easy snacks, such as fruit and nuts. Hunger is easily taken for craving.",
+  ],
+  "change-seat": ["early|halfway", "Sit somewhere new when you relax. The old seat expects a {use}."],
+  "puzzle-ready": ["early|halfway|late", "Put a quick visual puzzle game on your phone, next to this app."],
+  "soft-drinks": ["halfway|late", "If you drink alcohol, choose a soft drink to have between each one and the next."],
+  "phone-calls": ["early|halfway !few", "Keep a pen and paper where you take calls, to give your hands a job."],
+  "tense-release": [
+    "halfway|late",
+    "Learn one quick release: clench your fists and shoulders for five seconds, then let go.",
+  ],
+  "light-start": ["bigCut !zero", "Move what you can out of the first two days of this step."],
+  "early-night": ["!baseline !zero", "Go to bed half an hour earlier for the first two days of this step."],
+};
+
+/** People, reasons and rewards. */
+export const SUPPORT_ACTIONS = {
+  "quit-date": ["baseline", "Put your quit date in your calendar, and tell one person who will be glad to hear it."],
+  "pledge-first": [
+    "firstCut",
+    "Write “{limit} a day, for {days} days”, sign it, and put it where you will see it on waking.",
+  ],
+  "three-people": ["last", "Ask three people if you can message them during your first days at zero."],
+  "fill-quit-day": [
+    "zero",
+    "Plan quit day from waking to bed, with company for the hardest part and a treat at the end.",
+  ],
+  "ask-pharmacist": [
+    "strong early !medicine",
+    "Ask a pharmacist what support there is for cutting down. Take your log with you.",
+  ],
+  "name-helper": ["early|halfway", "Choose one person to text when it is hard, and tell them what to say back."],
+  "halfway-treat": ["halfway", "Choose a treat for the last day of this step, and book or buy it now."],
+  "name-the-money": [
+    "paid early|halfway|late",
+    "Decide what the savings jar is for, and put a picture of it on your phone.",
+  ],
+  "three-reasons": [
+    "early|halfway",
+    "Write down three reasons for doing this, and put the best one in Settings as your motivation.",
+  ],
+  "what-worked": [
+    "halfway|late",
+    "Write down the one thing that helped most in the last step, and do it on the first day of this one.",
+  ],
+  "no-thanks": [
+    "halfway|late !medicine",
+    "Settle on your words for turning down an offer, and say them once out loud.",
+  ],
+  "warn-household": [
+    "late",
+    "Tell the people closest to you that you may be short-tempered for a few days, and what helps.",
+  ],
+  "move-money": ["paid halfway|late", "Move what you have kept so far into a separate account or a real jar."],
+  "ask-ex-user": ["early|halfway|late", "Ask someone who has given up nicotine what got them through."],
+  "note-to-self": ["late", "Write a few lines to read on your second day at zero."],
+  "what-is-better": ["halfway|late", "List two things that are already easier than when you began."],
+  "show-staircase": [
+    "early|halfway|late",
+    "Show someone your staircase, and ask them to check in on the third day of this step.",
+  ],
+  "free-pleasure": ["early|halfway|late", "Put one thing that you enjoy in the diary for the second day of this step."],
+  "ask-coach": ["early|halfway|late", "Tell the coach which moment of this step worries you most."],
+  "house-rule": ["early|halfway|late", "Ask anyone who uses nicotine around you to keep theirs out of sight."],
+  "plan-celebration": ["late", "Decide how you will mark your first week at zero, and who with."],
+  "read-debriefs": [
+    "early|halfway|late",
+    "Read your recent debriefs in Progress, and find what your easiest day had going for it.",
+  ],
+};

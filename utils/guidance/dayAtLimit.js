@@ -1,0 +1,114 @@
+import { PACK_NOTICES } from "../../content/guidance/cautions.js";
+import { formatCount, formatQuantity } from "../format/amounts.js";
+import { formatBlock, formatClock, formatDuration } from "../format/dates.js";
+import { range, sum } from "../numbers.js";
+import { MINUTE_MS } from "../time/days.js";
+import { riskyBlocks } from "../time/riskyBlocks.js";
+import { hoursIn, isNightSchedule } from "./activeHours.js";
+import { hoursInWords } from "./ifThen.js";
+import { DAYS_FOR_A_PATTERN } from "./pattern.js";
+import { heaviestHours, isMetered, servingOf } from "./timetable.js";
+import { fill } from "./wording.js";
+
+const PART_HOURS = 4;
+const MOST_QUARTERS_DRAWN = 12;
+
+const lasting = (minutes) => formatDuration(minutes * MINUTE_MS);
+
+function roughly(amount, unit) {
+  const precision = isMetered(unit) ? 20 : amount < 3 ? 2 : 1;
+  return formatQuantity(Math.round(amount * precision) / precision, unit);
+}
+
+function gapRule({ slots, gapMin, hourly }, { unit }, { words }) {
+  if (gapMin < 2) return { label: "In any hour, have at most", value: formatQuantity(Math.max(...hourly), unit) };
+  if (isMetered(unit)) return { label: "Make each quarter last at least", value: lasting(gapMin) };
+  return slots > 1 && { label: `Between ${words.uses}, leave at least`, value: lasting(gapMin) };
+}
+
+function sessionsInWords(plan, limit) {
+  const size = servingOf(plan);
+  const [full, rest] = [Math.floor(limit / size), limit % size];
+  if (full === 0) return `That is one session of ${formatQuantity(rest, "puff")}.`;
+  return `That is ${formatCount(full, "session")} of ${size} puffs${rest > 0 ? ` and one of ${rest}` : ""}, at most.`;
+}
+
+function biteInWords({ basis, usual }, bite, step, unit) {
+  if (basis === "logs" && sum(usual) <= step.dailyLimit) {
+    return `Your recent days average ${roughly(sum(usual), unit)}, which already fits this limit.`;
+  }
+  if (step.index === 0)
+    return "There is no need to keep to this spacing yet. It shows what an even day would look like.";
+  if (!bite) return "No one time of day stands out, so the cut should fall evenly.";
+  const amounts = `: you usually have about ${roughly(bite.used, unit)} then`;
+  return basis === "logs" && bite.used >= (isMetered(unit) ? 0.1 : 1)
+    ? `The cut will bite most ${hoursInWords(bite)}${amounts}.`
+    : `The cut is likely to bite most ${hoursInWords(bite)}.`;
+}
+
+function sourceInWords({ basis, loggedDays, active }) {
+  const hours = formatBlock(active).replace("All day", "all hours");
+  if (basis === "logs") return `From your logs on ${loggedDays} days of the last two weeks. Active hours: ${hours}.`;
+  const known = active.corrected ? "the waking hours that you set" : "assumed waking hours";
+  return `From your answers and ${known}: ${hours}. Your logs take over once you have ${DAYS_FOR_A_PATTERN} recent days.`;
+}
+
+/** The picture in words, four hours at a time. */
+function pictureInWords({ active, usual }, planned, riskyHours, unit) {
+  const parts = range(Math.ceil(active.length / PART_HOURS)).map((part) => {
+    const offset = part * PART_HOURS;
+    const block = { startHour: (active.startHour + offset) % 24, length: Math.min(PART_HOURS, active.length - offset) };
+    const within = (amounts) => sum(hoursIn(block).map((hour) => amounts[hour]));
+    const allowed = within(planned) > 0 ? `up to ${roughly(within(planned), unit)}` : "none";
+    return `${formatBlock(block)}: ${allowed}, usually about ${roughly(within(usual), unit)}.`;
+  });
+  const risky = riskyBlocks(riskyHours).map(formatBlock).join(", ");
+  return [...parts, risky && `Risky hours: ${risky}.`].filter(Boolean).join(" ");
+}
+
+/** When each quarter of a pod or disposable starts, and the time that it has to last until. */
+const quartersOf = ({ slots, opensAt, slotMin }) =>
+  range(slots).map((slot) => {
+    const [from, to] = [slot, slot + 1].map((edge) => 5 * Math.round((opensAt + edge * slotMin) / 5));
+    return { from, to, until: formatClock(to) };
+  });
+
+/** Everything in "Your day at this limit". With a `packNotice` there is nothing else. */
+export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pattern, timetable) {
+  if (timetable.pastPack) return { packNotice: fill(PACK_NOTICES[timetable.pastPack], situation.words) };
+  const { unit } = plan;
+  const metered = isMetered(unit);
+  const bite = step.index > 0 ? heaviestHours(pattern.usual, timetable.even) : null;
+  // A quarter is vaped across its whole slot, so it is drawn as a rate.
+  const planned = metered ? timetable.even : timetable.hourly;
+  const rules = step.dailyLimit > 0 && [
+    gapRule(timetable, plan, situation),
+    {
+      label: step.index > 0 ? "After waking, hold off for" : "After waking, your usual wait",
+      value: lasting(timetable.waitMin),
+    },
+  ];
+  const notes = [
+    unit === "puff" && step.dailyLimit > 0 && sessionsInWords(plan, step.dailyLimit),
+    biteInWords(pattern, bite, step, unit),
+    isNightSchedule(pattern.active) &&
+      step.dailyLimit > 0 &&
+      "This is a night schedule. The count still turns over at midnight, so one night falls on two days.",
+  ];
+  return {
+    packNotice: null,
+    active: pattern.active,
+    night: isNightSchedule(pattern.active),
+    usual: pattern.usual,
+    planned,
+    riskyHours: profile.riskyHours,
+    bite,
+    gapMin: timetable.gapMin ?? null,
+    waitMin: timetable.waitMin ?? null,
+    quarters: metered && timetable.slots <= MOST_QUARTERS_DRAWN ? quartersOf(timetable) : [],
+    rules: (rules || []).filter(Boolean),
+    notes: notes.filter(Boolean),
+    source: sourceInWords(pattern),
+    inWords: pictureInWords(pattern, planned, profile.riskyHours, unit),
+  };
+}

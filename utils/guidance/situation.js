@@ -1,0 +1,82 @@
+// A step's situation comes from the limits and the answers alone. Logs, dates and extensions play no part in it, which
+// is why they can never change a briefing or swap an action.
+import { VOCABULARY } from "../../content/guidance/vocabulary.js";
+import { formatQuantity } from "../format/amounts.js";
+import { formatDuration, formatHour } from "../format/dates.js";
+import { bandOf } from "../plan/score.js";
+import { MINUTE_MS } from "../time/days.js";
+import { riskyBlocks } from "../time/riskyBlocks.js";
+import { assumedHours, bestOf, isNightSchedule } from "./activeHours.js";
+import { hoursInWords } from "./ifThen.js";
+import { cutInto, stageOf } from "./stage.js";
+import { isMetered, servingOf, servingsIn, waitAfterWaking } from "./timetable.js";
+import { productWords } from "./wording.js";
+
+const namesOf = (flags) => Object.keys(flags).filter((name) => flags[name]);
+
+// A quarter of a pod is many puffs, so metered units never come down to a countable few.
+const occasionsIn = (limit, plan) => (isMetered(plan.unit) ? Infinity : servingsIn(limit, plan));
+
+function personOf({ plan, steps }, profile) {
+  const blocks = riskyBlocks(profile.riskyHours).filter((block) => block.length < 24);
+  const longest = blocks.length > 0 && bestOf(blocks, (block) => block.length);
+  const flags = {
+    metered: isMetered(plan.unit),
+    lowStart: occasionsIn(steps[0].dailyLimit, plan) <= 5,
+    soonAfterWaking: profile.wakeToFirstMin <= 30,
+    ill: profile.usesWhenIll,
+    risky: Boolean(longest),
+    night: isNightSchedule(assumedHours(profile.riskyHours)),
+    paid: plan.unitCost > 0,
+  };
+  return {
+    traits: [plan.unit, VOCABULARY[plan.unit].family, bandOf(plan.nicScore), ...namesOf(flags)],
+    words: longest ? { risky: hoursInWords(longest), riskyStart: formatHour(longest.startHour) } : {},
+  };
+}
+
+function cutOf({ plan, steps }, index) {
+  if (index === 0) return { flags: {}, words: {} };
+  const [cut, first] = [cutInto(steps, index), cutInto(steps, 1)];
+  const half = steps[0].dailyLimit / 2;
+  return {
+    flags: {
+      smallCut: cut.percent < 15,
+      bigCut: cut.percent >= 25,
+      steeper: cut.percent >= Math.max(20, first.percent * 1.4),
+      sameDrop: cut.drop === first.drop,
+      exactlyHalf: steps[index].dailyLimit === half,
+      passesHalf: cut.from > half && steps[index].dailyLimit < half,
+    },
+    words: { drop: formatQuantity(cut.drop, plan.unit), share: `${cut.percent}%`, firstShare: `${first.percent}%` },
+  };
+}
+
+/** For each step up to `lastIndex`: the `traits` that texts are chosen by, and the `words` that fill them. */
+export function situationsUpTo(timeline, lastIndex, profile) {
+  const { plan, steps } = timeline;
+  const person = personOf(timeline, profile);
+  const { maximum } = VOCABULARY[plan.unit];
+  return steps.slice(0, lastIndex + 1).map(({ index, dailyLimit, stepDays }) => {
+    const stage = stageOf(steps, index);
+    const cut = cutOf(timeline, index);
+    const flags = {
+      ...cut.flags,
+      beforeZero: index === steps.length - 2,
+      few: occasionsIn(dailyLimit, plan) <= 3,
+      single: occasionsIn(dailyLimit, plan) === 1,
+      pastDailyMaximum: dailyLimit > maximum?.daily,
+    };
+    const words = {
+      ...productWords(plan.unit, dailyLimit),
+      ...person.words,
+      ...cut.words,
+      days: stepDays,
+      session: Math.min(servingOf(plan), dailyLimit),
+      wait: formatDuration(waitAfterWaking(steps, index, profile) * MINUTE_MS),
+      dailyMaximum: maximum?.daily,
+      sixHourMaximum: maximum?.inSixHours,
+    };
+    return { index, stage, traits: new Set([stage, ...person.traits, ...namesOf(flags)]), words };
+  });
+}
