@@ -4,9 +4,12 @@ import rateLimit from "@fastify/rate-limit";
 import Fastify, { LogController } from "fastify";
 import { codeSender } from "./auth/mail.js";
 import { userOf } from "./auth/sessions.js";
+import { modelAsker } from "./coach/model.js";
 import { BODY_BYTES, RATE_LIMITS } from "./limits.js";
 import { Refusal, answerError, signedOut } from "./refusal.js";
 import { authRoutes } from "./routes/auth.js";
+import { coachRoutes } from "./routes/coach.js";
+import { legalRoutes } from "./routes/legal.js";
 import { recordRoutes } from "./routes/records.js";
 import { webRoutes } from "./routes/web.js";
 
@@ -23,6 +26,7 @@ async function sessionRoutes(app, services) {
     if (!request.user) throw signedOut();
   });
   app.register(recordRoutes, services);
+  app.register(coachRoutes, services);
 }
 
 async function apiRoutes(app, services) {
@@ -39,6 +43,7 @@ export function buildApp({
   settings,
   clock = Date.now,
   sendCode = codeSender(settings.mail),
+  askModel = modelAsker(settings.model),
   rateLimits = RATE_LIMITS,
 }) {
   const app = Fastify({
@@ -49,7 +54,8 @@ export function buildApp({
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: answerError,
   });
-  const services = { db, settings, clock, sendCode, limited: (kind) => ({ config: { rateLimit: rateLimits[kind] } }) };
+  const limited = (kind) => ({ config: { rateLimit: rateLimits[kind] } });
+  const services = { db, settings, clock, sendCode, askModel, limited };
 
   app.decorateRequest("user", null);
   app.setErrorHandler(answerError);
@@ -71,6 +77,7 @@ export function buildApp({
   });
 
   app.register(apiRoutes, services);
+  app.register(legalRoutes);
   app.register(webRoutes, services);
   return app;
 }

@@ -15,7 +15,9 @@ function stampToGive(record, held, claims, now) {
   const heldStamp = held ? Date.parse(held.editedAt) : 0;
   const later = held && !isUndone(record) && claims.findLast((claim) => claim.claimed > claimed);
   if (later) {
-    const overtaken = ahead && now - later.given < OVERTAKING_MS;
+    // A clock only just over the line can be back under it by the time its earlier edit arrives.
+    const fromFastClock = ahead || (claimed > now && later.claimed - claimed < MINUTE_MS);
+    const overtaken = fromFastClock && now - later.given < OVERTAKING_MS;
     // However late the log arrives, even when its stamp is no longer ahead, its own undo stands.
     const undoneSince = isUndone(held) && claims.some((claim) => claim.given === heldStamp && claim.claimed > claimed);
     if (overtaken || undoneSince) return Math.min(claimed, heldStamp - 1);
