@@ -25,13 +25,13 @@ export const OPENERS = [
 /** How big a cut really is. The first that fits is used. */
 export const CUT_NOTES = [
   ["baseline", "No cut yet. This step is for seeing your day as it is."],
-  ["zero", "The last drop is a small amount, but it is all that was left. Give it the most preparation."],
+  ["zero", "This drop takes all that was left, so give it the most preparation."],
   [
     "steeper sameDrop",
     "The same amount as your first cut, but that was {firstShare} of your day and this is {share}. Expect to feel it more.",
   ],
   ["steeper", "Your first cut was {firstShare} of your day. This one is {share}, so expect to feel it more."],
-  ["bigCut", "It looks small, but it is {share} of what you have now. Treat it as a big step."],
+  ["bigCut", "Losing {share} in one go is a big step, whatever the numbers look like."],
   ["smallCut firstCut", "A small cut, so that you can learn how cutting works."],
   ["smallCut", "A small share of the step before. Slightly longer gaps should cover it."],
   ["", "Enough to notice, so decide beforehand where it will come from."],

@@ -136,19 +136,43 @@ const THE_PLACE = [
 
 const THE_PRODUCT = [
   [
-    "baseline tobacco",
+    "baseline lowStart",
+    "No two days alike",
+    "You may have none one day and several the next. Log it as it comes.",
+    "This whole step",
+  ],
+  [
+    "halfway|late tobacco !few",
+    "Wanting two in a row",
+    "After a long gap, one {use} may not feel like enough. Give it ten minutes to register.",
+    "At the end of long gaps",
+  ],
+  [
+    "halfway|late vape",
+    "Checking for it",
+    "Patting your pocket, or unease when the vape is in another room, is habit more than need.",
+    "Eases as the gaps grow",
+  ],
+  [
+    "halfway|late lip",
+    "A slower start to tasks",
+    "If a {use} meant “time to focus”, getting going without one can feel odd.",
+    "The first minutes of a task",
+  ],
+  [
+    "baseline tobacco !lowStart",
     "Some go unnoticed",
     "You may find a {use} in your hand with no memory of deciding. Add any that you miss in the Day log.",
     "Until logging is a habit",
   ],
   [
-    "baseline vape",
+    "baseline vape !lowStart",
     "Losing count",
     "Vaping is easy to do without noticing. A fair estimate is much better than nothing.",
     "Until logging is a habit",
   ],
   [
-    "baseline lip|medicine",
+    "baseline lip|medicine !lowStart",
     "Forgetting that one is in",
     "It can sit in your mouth through anything. Add any that you miss in the Day log.",
     "Until logging is a habit",
@@ -235,7 +259,7 @@ const THE_PRODUCT = [
 
 const THE_PERSON = [
   [
-    "firstCut|halfway strong soonAfterWaking",
+    "firstCut|exactlyHalf|passesHalf !light !zero soonAfterWaking",
     "A strong pull on waking",
     "Nicotine runs low while you sleep, so the first wait may be the hardest of the day.",
     "Until you are up and busy",

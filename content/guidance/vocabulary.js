@@ -21,7 +21,14 @@ export const VOCABULARY = {
     iDont: "I don’t use tobacco",
     pack: { name: "pack", size: 20 },
   },
-  puff: { family: "vape", use: "session", uses: "sessions", kit: "the vape", habit: "vaping", iDont: "I don’t vape" },
+  puff: {
+    family: "vape",
+    use: "vape break",
+    uses: "sessions",
+    kit: "the vape",
+    habit: "vaping",
+    iDont: "I don’t vape",
+  },
   pod: {
     family: "vape",
     use: "vape break",

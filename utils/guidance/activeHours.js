@@ -1,7 +1,7 @@
 // Active hours have the shape of a risky block, `{ startHour, length }`, and may run past midnight.
 import { range, sum } from "../numbers.js";
 import { ofType } from "../records/select.js";
-import { blockHolds } from "../time/riskyBlocks.js";
+import { blockHolds, riskyBlocks } from "../time/riskyBlocks.js";
 
 const USUAL = { startHour: 7, length: 16 };
 const DEAD_OF_NIGHT = 3;
@@ -13,6 +13,20 @@ export const hoursIn = ({ startHour, length }) => range(length).map((offset) => 
 export const endHourOf = ({ startHour, length }) => (startHour + length) % 24;
 
 export const isNightSchedule = (active) => active.length < 24 && blockHolds(active, DEAD_OF_NIGHT);
+
+/** For each hour of the clock, the share of it that is active and past the first `waitMin` minutes. */
+export const openShares = (active, waitMin) =>
+  range(24).map((hour) => {
+    const offset = (hour - active.startHour + 24) % 24;
+    return offset < active.length ? Math.min(1, Math.max(0, offset + 1 - waitMin / 60)) : 0;
+  });
+
+/** The longest run of risky hours, unless there is none or it is the whole day. */
+export const mainRiskyBlock = (riskyHours) =>
+  bestOf(
+    riskyBlocks(riskyHours).filter(({ length }) => length < 24),
+    ({ length }) => length,
+  ) ?? null;
 
 /** The first of `items` with the highest score. */
 export function bestOf(items, score) {

@@ -1,5 +1,5 @@
 // Today imports this at start-up, so it must stay clear of the other texts.
-import { OPENING_TIPS, QUIT_DAY_TIPS, QUIT_EVE_TIP, STEP_DAY_TIPS } from "../../content/guidance/tips/days.js";
+import { OPENING_TIPS, QUIT_DAY_TIPS, STEP_DAY_TIPS } from "../../content/guidance/tips/days.js";
 import { AFTER_QUITTING_TIPS, PHASE_TIPS, PRODUCT_TIPS } from "../../content/guidance/tips/wheel.js";
 import { DAY_MS, daysBetween } from "../time/days.js";
 import { stageOf } from "./stage.js";
@@ -18,11 +18,11 @@ const SHORTEST_STEP_DAYS = 5;
 
 const turnOf = (tips, turn) => tips[Math.floor(turn) % tips.length];
 
-function kindOfDay({ current, day }) {
+function kindOfDay({ current, day, quitDate }) {
   const round = current.windows.findLastIndex(({ firstDay }) => firstDay <= day);
   if (round < 0) return null;
   const { firstDay, lastDay } = current.windows[round];
-  if (day === lastDay) return "last";
+  if (day === lastDay) return daysBetween(day, quitDate) === 1 ? "quitEve" : "last";
   // A round that was resumed after an absence has had its opening days already.
   if (daysBetween(current.startDate, firstDay) !== round * current.stepDays) return null;
   return { 0: round > 0 ? "again" : current.index > 0 && "first", 2: current.index > 0 && "third" }[
@@ -33,7 +33,6 @@ function kindOfDay({ current, day }) {
 function tipForTheDay(timeline, stage, dayNumber) {
   const { current, day, quitDate } = timeline;
   if (stage === "zero") return QUIT_DAY_TIPS[daysBetween(quitDate, day)];
-  if (daysBetween(day, quitDate) === 1 && current.extensions === 0) return QUIT_EVE_TIP;
   const opening = stage === "baseline" && OPENING_TIPS[daysBetween(current.startDate, day)];
   const kind = kindOfDay(timeline);
   return opening || (kind && turnOf(STEP_DAY_TIPS[kind], dayNumber / SHORTEST_STEP_DAYS));

@@ -1,10 +1,11 @@
+import { UNITS } from "../../constants/products.js";
 import { PACK_NOTICES } from "../../content/guidance/cautions.js";
 import { formatCount, formatQuantity } from "../format/amounts.js";
 import { formatBlock, formatClock, formatDuration } from "../format/dates.js";
 import { range, sum } from "../numbers.js";
 import { MINUTE_MS } from "../time/days.js";
 import { riskyBlocks } from "../time/riskyBlocks.js";
-import { hoursIn, isNightSchedule } from "./activeHours.js";
+import { hoursIn, isNightSchedule, mainRiskyBlock } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { DAYS_FOR_A_PATTERN } from "./pattern.js";
 import { heaviestHours, isMetered, servingOf } from "./timetable.js";
@@ -15,9 +16,13 @@ const MOST_QUARTERS_DRAWN = 12;
 
 const lasting = (minutes) => formatDuration(minutes * MINUTE_MS);
 
+const totalIn = (block, amounts) => sum(hoursIn(block).map((hour) => amounts[hour]));
+
 function roughly(amount, unit) {
-  const precision = isMetered(unit) ? 20 : amount < 3 ? 2 : 1;
-  return formatQuantity(Math.round(amount * precision) / precision, unit);
+  const { grain } = UNITS[unit];
+  if (amount === 0) return "none";
+  const nearest = Math.round(amount / grain) * grain;
+  return amount < grain * 0.75 ? `less than ${formatQuantity(grain, unit)}` : `about ${formatQuantity(nearest, unit)}`;
 }
 
 function gapRule({ slots, gapMin, hourly }, { unit }, { words }) {
@@ -33,17 +38,23 @@ function sessionsInWords(plan, limit) {
   return `That is ${formatCount(full, "session")} of ${size} puffs${rest > 0 ? ` and one of ${rest}` : ""}, at most.`;
 }
 
+/** Logs show where the cut falls. Without them, the hours that the user named say more than an estimate can. */
+function biteOf({ basis, usual, active }, timetable, profile) {
+  if (basis === "logs") return heaviestHours(usual, timetable.even);
+  const onWaking = profile.wakeToFirstMin <= 30 && { startHour: active.startHour, length: 1 };
+  return mainRiskyBlock(profile.riskyHours) ?? (onWaking || null);
+}
+
 function biteInWords({ basis, usual }, bite, step, unit) {
-  if (basis === "logs" && sum(usual) <= step.dailyLimit) {
-    return `Your recent days average ${roughly(sum(usual), unit)}, which already fits this limit.`;
-  }
   if (step.index === 0)
     return "There is no need to keep to this spacing yet. It shows what an even day would look like.";
-  if (!bite) return "No one time of day stands out, so the cut should fall evenly.";
-  const amounts = `: you usually have about ${roughly(bite.used, unit)} then`;
-  return basis === "logs" && bite.used >= (isMetered(unit) ? 0.1 : 1)
-    ? `The cut will bite most ${hoursInWords(bite)}${amounts}.`
-    : `The cut is likely to bite most ${hoursInWords(bite)}.`;
+  if (!bite) return "No one time of day stands out, so expect to feel it a little throughout.";
+  const when = hoursInWords(bite);
+  if (step.dailyLimit === 0) return `Urges are likeliest ${when}, so have that time planned.`;
+  if (basis === "answers") return `The cut is likely to bite most ${when}.`;
+  const fits = sum(usual) <= step.dailyLimit;
+  const lead = fits ? "Your recent days already fit this limit. Even spacing will bite most" : "The cut will bite most";
+  return `${lead} ${when}, when you usually have ${roughly(totalIn(bite, usual), unit)}.`;
 }
 
 function sourceInWords({ basis, loggedDays, active }) {
@@ -58,9 +69,9 @@ function pictureInWords({ active, usual }, planned, riskyHours, unit) {
   const parts = range(Math.ceil(active.length / PART_HOURS)).map((part) => {
     const offset = part * PART_HOURS;
     const block = { startHour: (active.startHour + offset) % 24, length: Math.min(PART_HOURS, active.length - offset) };
-    const within = (amounts) => sum(hoursIn(block).map((hour) => amounts[hour]));
-    const allowed = within(planned) > 0 ? `up to ${roughly(within(planned), unit)}` : "none";
-    return `${formatBlock(block)}: ${allowed}, usually about ${roughly(within(usual), unit)}.`;
+    const amount = totalIn(block, planned);
+    const allowed = isMetered(unit) || amount === 0 ? roughly(amount, unit) : `up to ${formatQuantity(amount, unit)}`;
+    return `${formatBlock(block)}: ${allowed} at this limit, usually ${roughly(totalIn(block, usual), unit)}.`;
   });
   const risky = riskyBlocks(riskyHours).map(formatBlock).join(", ");
   return [...parts, risky && `Risky hours: ${risky}.`].filter(Boolean).join(" ");
@@ -78,7 +89,7 @@ export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pat
   if (timetable.pastPack) return { packNotice: fill(PACK_NOTICES[timetable.pastPack], situation.words) };
   const { unit } = plan;
   const metered = isMetered(unit);
-  const bite = step.index > 0 ? heaviestHours(pattern.usual, timetable.even) : null;
+  const bite = step.index > 0 ? biteOf(pattern, timetable, profile) : null;
   // A quarter is vaped across its whole slot, so it is drawn as a rate.
   const planned = metered ? timetable.even : timetable.hourly;
   const rules = step.dailyLimit > 0 && [

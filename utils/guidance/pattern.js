@@ -1,8 +1,7 @@
 import { totalOf } from "../logs/summary.js";
 import { range, sum } from "../numbers.js";
 import { addDays, eachDay } from "../time/days.js";
-import { blockHolds } from "../time/riskyBlocks.js";
-import { loggedHours, statedHours } from "./activeHours.js";
+import { loggedHours, openShares, statedHours } from "./activeHours.js";
 
 export const DAYS_FOR_A_PATTERN = 3;
 const RECENT_DAYS = 14;
@@ -20,8 +19,10 @@ export function meanHourly(days, summaries, unit, today) {
   });
 }
 
-function estimatedHourly(baseline, active, riskyHours) {
-  const weights = range(24).map((hour) => blockHolds(active, hour) * (riskyHours.includes(hour) ? RISKY_WEIGHT : 1));
+function estimatedHourly(baseline, active, { riskyHours, wakeToFirstMin }) {
+  const weights = openShares(active, Math.min(wakeToFirstMin, active.length * 30)).map((share, hour) =>
+    share > 0 && riskyHours.includes(hour) ? share * RISKY_WEIGHT : share,
+  );
   const total = sum(weights);
   return weights.map((weight) => (baseline * weight) / total);
 }
@@ -31,7 +32,7 @@ export function usualPattern({ timeline: { plan }, profile, records, summaries, 
   const stated = statedHours(profile, records);
   const days = eachDay(addDays(today, -RECENT_DAYS), today).filter((day) => totalOf(summaries[day], plan.unit) > 0);
   if (days.length < DAYS_FOR_A_PATTERN) {
-    return { basis: "answers", active: stated, usual: estimatedHourly(plan.baselineDaily, stated, profile.riskyHours) };
+    return { basis: "answers", active: stated, usual: estimatedHourly(plan.baselineDaily, stated, profile) };
   }
   const usual = meanHourly(days, summaries, plan.unit, today);
   return { basis: "logs", loggedDays: days.length, active: loggedHours(usual, stated), usual };

@@ -5,8 +5,7 @@ import { formatQuantity } from "../format/amounts.js";
 import { formatDuration, formatHour } from "../format/dates.js";
 import { bandOf } from "../plan/score.js";
 import { MINUTE_MS } from "../time/days.js";
-import { riskyBlocks } from "../time/riskyBlocks.js";
-import { assumedHours, bestOf, isNightSchedule } from "./activeHours.js";
+import { assumedHours, isNightSchedule, mainRiskyBlock } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { cutInto, stageOf } from "./stage.js";
 import { isMetered, servingOf, servingsIn, waitAfterWaking } from "./timetable.js";
@@ -18,8 +17,7 @@ const namesOf = (flags) => Object.keys(flags).filter((name) => flags[name]);
 const occasionsIn = (limit, plan) => (isMetered(plan.unit) ? Infinity : servingsIn(limit, plan));
 
 function personOf({ plan, steps }, profile) {
-  const blocks = riskyBlocks(profile.riskyHours).filter((block) => block.length < 24);
-  const longest = blocks.length > 0 && bestOf(blocks, (block) => block.length);
+  const longest = mainRiskyBlock(profile.riskyHours);
   const flags = {
     metered: isMetered(plan.unit),
     lowStart: occasionsIn(steps[0].dailyLimit, plan) <= 5,
@@ -31,7 +29,10 @@ function personOf({ plan, steps }, profile) {
   };
   return {
     traits: [plan.unit, VOCABULARY[plan.unit].family, bandOf(plan.nicScore), ...namesOf(flags)],
-    words: longest ? { risky: hoursInWords(longest), riskyStart: formatHour(longest.startHour) } : {},
+    // A ticked action can outlive the hours that it names.
+    words: longest
+      ? { risky: hoursInWords(longest), riskyStart: formatHour(longest.startHour) }
+      : { risky: "whenever it comes", riskyStart: "your hardest hour" },
   };
 }
 

@@ -1,8 +1,7 @@
 import { UNITS } from "../../constants/products.js";
 import { VOCABULARY } from "../../content/guidance/vocabulary.js";
 import { range, sum } from "../numbers.js";
-import { blockHolds } from "../time/riskyBlocks.js";
-import { bestOf, hoursIn } from "./activeHours.js";
+import { bestOf, hoursIn, openShares } from "./activeHours.js";
 
 const MOST_EXTRA_WAIT_MIN = 120;
 const SIX_HOURS_MIN = 360;
@@ -65,10 +64,7 @@ export function timetableOf({ plan, steps }, index, profile, pattern) {
   for (const slot of range(slots)) {
     hourly[Math.floor((opensAt + (slot + 0.5) * slotMin) / 60) % 24] += Math.min(serving, limit - slot * serving);
   }
-  const even = new Array(24).fill(0);
-  hoursIn(pattern.active).forEach((hour, offset) => {
-    even[hour] = (limit * Math.min(60, Math.max(0, (offset + 1) * 60 - heldBack))) / openMin;
-  });
+  const even = openShares(pattern.active, heldBack).map((share) => (limit * share * 60) / openMin);
   const rounded = slotMin < 20 ? Math.floor(slotMin) : 5 * Math.floor(slotMin / 5);
   const gapMin = Math.max(rounded, leastGapMin(plan.unit, limit));
   return { hourly, even, slots, pastPack: null, waitMin, opensAt, slotMin, gapMin };
@@ -86,7 +82,5 @@ export function heaviestHours(used, allowed) {
   const busyHours = range(24).filter((hour) => used[hour] > 0);
   const isFlat = busyHours.length > 6 && busyHours.every(standsOut);
   if (peak < sum(used) / 100 || blocks.length === 0 || isFlat) return null;
-  const block = bestOf(blocks, totalIn);
-  const within = (amounts) => sum(amounts.filter((_amount, hour) => blockHolds(block, hour)));
-  return { ...block, used: within(used), allowed: within(allowed) };
+  return bestOf(blocks, totalIn);
 }

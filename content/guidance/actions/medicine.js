@@ -13,7 +13,10 @@ export const MEDICINE_ACTIONS = {
     "gum baseline",
     "Read the pack again, and check your method: chew a little, then rest it in your cheek.",
   ],
-  "gum-cut-strip": ["gum firstCut|early", "Cut {limit} off the blister strip each day, and carry only those."],
+  "gum-cut-strip": [
+    "gum firstCut|early !pastDailyMaximum",
+    "Cut {limit} off the blister strip each day, and carry only those.",
+  ],
   "gum-drinks": [
     "gum firstCut|early",
     "Keep food and drink out of the 15 minutes before a piece, so that it works as it should.",
@@ -39,7 +42,10 @@ export const MEDICINE_ACTIONS = {
     "lozenge baseline",
     "Read the pack again, and check your method: let it dissolve, without chewing.",
   ],
-  "loz-day-tube": ["lozenge firstCut|early", "Keep just {limit} in the tube that you carry, and refill it once a day."],
+  "loz-day-tube": [
+    "lozenge firstCut|early !pastDailyMaximum",
+    "Keep just {limit} in the tube that you carry, and refill it once a day.",
+  ],
   "loz-no-chain": ["lozenge firstCut|early", "Follow each lozenge with a glass of water, never with another lozenge."],
   "loz-rank": [
     "lozenge early|halfway",

@@ -1,5 +1,10 @@
 /** Changes to the day, chosen from the user's answers. */
 export const ROUTINE_ACTIONS = {
+  "log-reach": ["baseline", "Put this app on your home screen, where your thumb lands."],
+  "zero-first-hour": [
+    "zero",
+    "Lay out what you need for the first hour of quit day, so that it starts without a pause.",
+  ],
   "night-meal": [
     "night !zero !baseline",
     "Fix a time for a real meal in the middle of your night, and eat it away from {kit}.",
@@ -13,7 +18,7 @@ export const ROUTINE_ACTIONS = {
     "Decide how the limit will work on days when your sleep flips. It still runs midnight to midnight.",
   ],
   "wake-order": [
-    "soonAfterWaking !baseline !zero",
+    "soonAfterWaking halfway|late",
     "Choose what fills the first {wait} after you wake: a shower, food, a walk.",
   ],
   "risky-ready": [
@@ -33,7 +38,7 @@ export const ROUTINE_ACTIONS = {
     "halfway|late|last",
     "Stock up on easy snacks, such as fruit and nuts. Hunger is easily taken for craving.",
   ],
-  "change-seat": ["early|halfway", "Sit somewhere new when you relax. The old seat expects a {use}."],
+  "change-seat": ["early|halfway", "Sit somewhere new when you relax. The old seat is a cue."],
   "puzzle-ready": ["early|halfway|late", "Put a quick visual puzzle game on your phone, next to this app."],
   "soft-drinks": ["halfway|late", "If you drink alcohol, choose a soft drink to have between each one and the next."],
   "phone-calls": ["early|halfway !few", "Keep a pen and paper where you take calls, to give your hands a job."],
@@ -49,9 +54,10 @@ export const ROUTINE_ACTIONS = {
 export const SUPPORT_ACTIONS = {
   "quit-date": ["baseline", "Put your quit date in your calendar, and tell one person who will be glad to hear it."],
   "pledge-first": [
-    "firstCut",
+    "firstCut !pastDailyMaximum",
     "Write “{limit} a day, for {days} days”, sign it, and put it where you will see it on waking.",
   ],
+  "say-it": ["firstCut", "Tell someone that your first cut has begun, and when your quit date is."],
   "three-people": ["last", "Ask three people if you can message them during your first days at zero."],
   "fill-quit-day": [
     "zero",
@@ -67,10 +73,7 @@ export const SUPPORT_ACTIONS = {
     "paid early|halfway|late",
     "Decide what the savings jar is for, and put a picture of it on your phone.",
   ],
-  "three-reasons": [
-    "early|halfway",
-    "Write down three reasons for doing this, and put the best one in Settings as your motivation.",
-  ],
+  "three-reasons": ["early|halfway", "Write down three reasons for doing this, and keep them with {kit}."],
   "what-worked": [
     "halfway|late",
     "Write down the one thing that helped most in the last step, and do it on the first day of this one.",

@@ -8,6 +8,10 @@ export const TOBACCO_ACTIONS = {
     "cigarette baseline !lowStart",
     "For one day, score each cigarette from 1 to 3 for how much you wanted it.",
   ],
+  "cig-brought": [
+    "cigarette baseline lowStart",
+    "Notice whether you smoke more on days when you have your own pack with you.",
+  ],
   "cig-gather": ["cigarette baseline", "Gather the packs and lighters from coats, bags and drawers into one place."],
   "cig-count-out": [
     "cigarette firstCut|early",

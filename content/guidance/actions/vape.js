@@ -67,7 +67,7 @@ export const VAPE_ACTIONS = {
     "Notice the three places where the vape is most often in your hand, and write them down.",
   ],
   "vape-charger": [
-    "vape firstCut|early|halfway",
+    "vape firstCut|early|halfway !soonAfterWaking",
     "Keep the vape out of the bedroom while you sleep, and any charger too.",
   ],
   "vape-settings": [

@@ -38,9 +38,9 @@ export const LANDMARK_THEMES = {
   },
   "watch-disposable": {
     when: "baseline disposable",
-    title: "Learn how long one lasts",
-    text: "A disposable hides how much is left, so the clock has to be your gauge. Vape as usual and time one from new to empty. A quarter of your vaping in that time is the quarter that you log.",
-    action: "Write the day and time on a strip of tape, and stick it on each device as you open it.",
+    title: "Find out what a quarter is",
+    text: "A disposable hides how much is left, so you need a gauge of your own. Vape as usual, and count how many breaks one gives you from new to empty. Divide by four, and you know when to log a quarter.",
+    action: "Stick a strip of tape on a new device, and make a mark on it for every vape break.",
   },
   "watch-lip": {
     when: "baseline lip",
@@ -108,7 +108,7 @@ export const LANDMARK_THEMES = {
     when: "last metered",
     title: "Rehearse life without it",
     text: "There is too little now to vape all day, and that is useful. Keep it to a few short breaks, and treat the long stretches between them as practice for zero.",
-    action: "Choose one half-day in this step, and spend it somewhere else than the vape.",
+    action: "Choose one half-day in this step, and spend it out, with the vape left at home.",
   },
   "last-single": {
     when: "last single",

@@ -25,7 +25,7 @@ export const MIDDLE_THEMES = {
     action: "Choose one spot outdoors for sticks, and use them nowhere else.",
   },
   "screens-and-vape": {
-    when: "early|halfway vape",
+    when: "early vape",
     title: "Part the vape from the screen",
     text: "Puffs taken while scrolling, gaming or watching barely register, which makes them the cheapest to lose. Do one or the other, and never both at once.",
     action: "Before you sit down to a screen, leave the vape in another room.",
@@ -72,12 +72,6 @@ export const MIDDLE_THEMES = {
     text: "Setting off, waiting and arriving are all cues, and they come round every day. That makes a regular journey a good place to practise.",
     action: "Pick a journey that you make most days. Pack {kit} out of reach and line up something to listen to.",
   },
-  "ten-minutes": {
-    when: "early|halfway",
-    title: "Outlast an urge",
-    text: "It feels as if an urge will keep climbing until you give in. Usually it levels off and passes within minutes. This step is for seeing that for yourself.",
-    action: "Once a day, when you want a {use}, open Panic and let the timer run out before you decide.",
-  },
 
   "risky-hours": {
     when: "halfway risky !few",
@@ -85,11 +79,35 @@ export const MIDDLE_THEMES = {
     text: "The easy ones have mostly gone, so this cut reaches the time that you named as risky, {risky}. Go into it with something already arranged.",
     action: "Plan the first 20 minutes of your risky time, {risky}, somewhere that you don’t use nicotine.",
   },
+  "smoke-breaks": {
+    when: "halfway tobacco !few",
+    title: "Uncouple it from other people",
+    text: "Some {many} are really a way to join in, or to get away. You can still step outside, and still have the chat. Try it with nothing in your hand.",
+    action: "Once in this step, go along on someone’s break with a drink instead of a {use}.",
+  },
+  "vape-free-rooms": {
+    when: "halfway vape",
+    title: "Give the vape some borders",
+    text: "Vaping spreads because it is possible almost everywhere. With this much less to go round, it is easier to have places where the question never comes up.",
+    action: "Make your bed, your sofa and your desk vape-free, and tell anyone you live with.",
+  },
+  "focus-without": {
+    when: "halfway lip|medicine !few",
+    title: "Concentrate without it",
+    text: "If a {use} goes in whenever you need to think, it gets the credit for your work. Some of that lift is only a craving going quiet. See what you can do on your own.",
+    action: "Each day, do 25 minutes of something demanding with only water beside you.",
+  },
   stress: {
     when: "halfway",
     title: "Have another answer to stress",
     text: "Part of what a {use} gives you in a tense moment is the pause: you stop, step back and breathe. You can keep all of that and leave out the nicotine.",
     action: "Practise ten slow breaths once a day while you are calm, so they are there when you aren’t.",
+  },
+  "ten-minutes": {
+    when: "early|halfway",
+    title: "Outlast an urge",
+    text: "It feels as if an urge will keep climbing until you give in. Usually it levels off and passes within minutes. This step is for seeing that for yourself.",
+    action: "Once a day, when you want a {use}, open Panic and let the timer run out before you decide.",
   },
   breaks: {
     when: "halfway",
@@ -97,29 +115,18 @@ export const MIDDLE_THEMES = {
     text: "Fewer {uses} shouldn’t mean fewer rests. If nicotine was your reason to stop for five minutes, you need a new reason, or the day will feel like one long haul.",
     action: "Put two five-minute breaks in each day, and spend them walking.",
   },
-  company: {
-    when: "halfway|late",
-    title: "Be ready for company",
-    text: "Plans often come unstuck on good days, among friends, with a drink in hand. You needn’t stay at home. Just decide how it will go before you get there.",
-    action: "Look ahead for one social occasion, and settle now what you will take with you and what you will drink.",
-  },
-  boredom: {
-    when: "halfway|late",
-    title: "Fill the empty minutes",
-    text: "Longer gaps leave odd minutes with nothing in them, and boredom is easily taken for craving. It helps to have something ready that needs no thought to start.",
-    action: "Write down three jobs that take five minutes each, and keep the list where {kit} used to be.",
-  },
-  "before-bed": {
-    when: "halfway|late",
-    title: "Finish earlier",
-    text: "Nicotine in the last few hours before bed is linked with broken sleep. Ending sooner takes care of the cut at a time when you may be glad of it.",
-    action: "Set a cut-off two hours before bed, and mark it by putting {kit} away and brushing your teeth.",
-  },
+
   "no-favourites": {
     when: "late !single",
     title: "Don’t keep only the best ones",
     text: "It is natural to save what is left for your favourite moments, but that can make each {use} more precious. Let some fall at dull times, and meet a favourite moment without.",
     action: "Name the {use} that you look forward to most, and move it half an hour away from its moment.",
+  },
+  "not-the-finish": {
+    when: "late cigarette",
+    title: "Keep your eye on zero",
+    text: "A handful a day can feel as good as stopped. There is no safe amount of smoke, though, and most of the benefit comes with the last cigarette. You are close.",
+    action: "Write your quit date inside the lid of the pack.",
   },
   "long-stretch": {
     when: "late",
@@ -146,7 +153,7 @@ export const MIDDLE_THEMES = {
     action: "Arrange something away from home for the first half of your next day off.",
   },
   bargaining: {
-    when: "late",
+    when: "late !cigarette",
     title: "Hear the bargaining",
     text: "Around now a reasonable voice may say that this little is fine, and that you could stay here. Small amounts keep the wanting alive. It is zero that lets it fade.",
     action: "Write down your best excuse for stopping here, and under it your answer.",
@@ -162,5 +169,24 @@ export const MIDDLE_THEMES = {
     title: "Look after the fidget",
     text: "With this little nicotine, much of what you miss is the reaching, the holding and the taste. That part is the easiest to hand to something else.",
     action: "Try three stand-ins, such as a straw, a toothpick and cold water, and keep the best with you.",
+  },
+
+  company: {
+    when: "halfway|late",
+    title: "Be ready for company",
+    text: "Plans often come unstuck on good days, among friends, with a drink in hand. You needn’t stay at home. Just decide how it will go before you get there.",
+    action: "Look ahead for one social occasion, and settle now what you will take with you and what you will drink.",
+  },
+  boredom: {
+    when: "halfway|late",
+    title: "Fill the empty minutes",
+    text: "Longer gaps leave odd minutes with nothing in them, and boredom is easily taken for craving. It helps to have something ready that needs no thought to start.",
+    action: "Write down three jobs that take five minutes each, and keep the list where {kit} used to be.",
+  },
+  "before-bed": {
+    when: "halfway|late",
+    title: "Finish earlier",
+    text: "Nicotine in the last few hours before bed is linked with broken sleep. Ending sooner takes care of the cut at a time when you may be glad of it.",
+    action: "Set a cut-off two hours before bed, and mark it by putting {kit} away and brushing your teeth.",
   },
 };

@@ -19,6 +19,12 @@ export const STEP_DAY_TIPS = {
     "Two days of this limit are behind you. Do again whatever helped.",
     "By the third day the hard hour has usually shown itself. Have a plan ready for it.",
   ],
+  quitEve: [
+    "Zero is next. Before bed, clear out what is left and tell someone.",
+    "Zero is next. Keep today ordinary, and spend ten minutes on its checklist.",
+    "Zero is next. Nerves are normal, and you have practised more than you think.",
+    "Zero is next. Decide now what you will do in the first hour after you wake.",
+  ],
   last: [
     "Last day of this round. Take two minutes to see what comes next.",
     "Before this round ends, name one thing that worked, and take it with you.",
@@ -33,8 +39,6 @@ export const OPENING_TIPS = {
   2: "After three logged days, each step’s timetable is drawn from your own pattern.",
 };
 
-export const QUIT_EVE_TIP = "Zero is next. Before bed, clear out what is left and tell someone.";
-
 /** One for each day from the quit date. */
 export const QUIT_DAY_TIPS = [
   "Quit day. Don’t think about for ever. Get through the next craving, and stay busy.",
@@ -42,7 +46,7 @@ export const QUIT_DAY_TIPS = [
   "Day three is usually the peak. From here, cravings tend to come further apart.",
   "Sleeping badly or dreaming vividly? That is common, and it settles within weeks.",
   "If it is hard to focus, work in short bursts and walk in between.",
-  "Feeling better can make one {use} seem harmless. Keep your guard up a little longer.",
+  "Feeling better can make “just one” seem harmless. Keep your guard up a little longer.",
   "Day seven. Do something to mark it, and tell the people who helped.",
   "The first eight days are when most people go back, and this is the eighth.",
 ];

@@ -146,11 +146,11 @@ export const PHASE_TIPS = {
 /** These take the product's turn once there is nothing left to ration. */
 export const AFTER_QUITTING_TIPS = [
   "Missing {habit} now and then doesn’t mean that you want it back.",
-  "“Just one {use}” is how it usually starts again. None is easier than one.",
+  "“Just one” is how it usually starts again. None is easier than one.",
   "If you come across {kit} in an old coat or drawer, get it out of the house today.",
   "“{iDont}” is a complete answer. You owe nobody the story.",
   "Keep the breaks that {habit} used to give you. You still need the rest.",
-  "Stress will come again. Know now what you will reach for instead of a {use}.",
+  "Stress will come again. Know now what you will reach for instead of nicotine.",
   "Dreaming about {habit} is common, and waking up relieved is a good sign.",
   "Think of one place where you no longer miss {habit}. There will be more.",
 ];
