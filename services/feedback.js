@@ -1,0 +1,14 @@
+import { ImpactFeedbackStyle, impactAsync, selectionAsync } from "expo-haptics";
+import { AccessibilityInfo, Platform } from "react-native";
+
+// Some devices have no motor, and nothing depends on the buzz.
+const harmless = () => {};
+
+export const feelTap = () => impactAsync(ImpactFeedbackStyle.Medium).catch(harmless);
+
+export const feelChoice = () => selectionAsync().catch(harmless);
+
+/** Android and browsers read live regions by themselves. iOS has none. */
+export function announce(message) {
+  if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+}

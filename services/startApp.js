@@ -1,0 +1,19 @@
+import { auditDays } from "../storage/diary/audit";
+import { openStorage } from "../storage/openStorage";
+import { selectEntitlement, selectSummaries } from "../storage/selectors";
+import { createLocalBilling } from "./billing/localBilling";
+import { catchUp, keepTime } from "./keepTime";
+
+/** Opens storage and starts the background work. Tests swap services through `overrides`. */
+export async function startApp(overrides) {
+  const { close, ...storage } = await openStorage();
+  const { store, diary } = storage;
+  const services = {
+    ...storage,
+    billing: createLocalBilling(() => selectEntitlement(store.getState())),
+    ...overrides,
+  };
+  await catchUp(services);
+  const stops = [keepTime(services), auditDays(diary, selectSummaries(store.getState())), close];
+  return { ...services, stop: () => stops.forEach((stop) => stop()) };
+}

@@ -1,0 +1,110 @@
+import { keepEdit } from "../../utils/records/merge";
+import { createWriteQueue } from "../device/writeQueue";
+import { dayReleased, daysShown, diaryCleared, writeStatusChanged } from "../slices/diarySlice";
+import { dataSetAside } from "../slices/deviceSlice";
+import { createDayFiles } from "./dayFiles";
+import { summarizeDay } from "./dayFormat";
+import { daysNamedBy, mergeIntoDays } from "./dayMerge";
+
+/**
+ * Logs, cravings and chat. The store always has every day's summary, but a day's records only while something holds
+ * that day. An edit shows at once and is then written; one that cannot be written stays queued and on screen.
+ */
+export function createDiary({ dispatch, getState }, onWritten) {
+  const files = createDayFiles(() => dispatch(dataSetAside()));
+  const holders = new Map();
+  let lastTask = Promise.resolve();
+
+  function inTurn(task) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  }
+
+  function withEdits(days, edits) {
+    const plain = Object.fromEntries(Object.entries(days).map(([day, { records }]) => [day, records]));
+    const edited = Object.entries(mergeIntoDays(plain, edits, keepEdit));
+    return Object.fromEntries(edited.map(([day, records]) => [day, { records, summary: summarizeDay(day, records) }]));
+  }
+
+  function show(stored) {
+    const days = { ...stored, ...withEdits(stored, unsaved.waiting) };
+    const shown = Object.entries(days).map(([day, { records, summary }]) => ({
+      day,
+      summary,
+      records: holders.has(day) ? records : undefined,
+    }));
+    dispatch(daysShown(shown));
+    return days;
+  }
+
+  async function mergeAndShow(records, keep, onStored) {
+    const changed = await files.merge(records, keep);
+    onStored?.();
+    show(changed);
+    onWritten(Object.keys(changed));
+  }
+
+  const unsaved = createWriteQueue(
+    (edits, done) => inTurn(() => mergeAndShow(edits, keepEdit, () => done(edits.length))),
+    (failing) => dispatch(writeStatusChanged({ writer: "diary", failing })),
+  );
+
+  /** `{ [day]: records }`, read without being kept in memory. */
+  async function read(dayList) {
+    const days = await inTurn(async () => show(await files.read(dayList)));
+    return Object.fromEntries(Object.entries(days).map(([day, { records }]) => [day, records]));
+  }
+
+  /** Keeps days' records in the store until `release`. `ready` settles once they are there. */
+  function hold(dayList) {
+    for (const day of dayList) holders.set(day, (holders.get(day) ?? 0) + 1);
+    const missing = dayList.filter((day) => !getState().diary.days[day]);
+    return {
+      ready: missing.length > 0 ? read(missing) : Promise.resolve(),
+      release() {
+        for (const day of dayList) {
+          holders.set(day, holders.get(day) - 1);
+          if (holders.get(day) > 0) continue;
+          holders.delete(day);
+          dispatch(dayReleased(day));
+        }
+      },
+    };
+  }
+
+  return {
+    read,
+    hold,
+
+    async open() {
+      const { summaries, doubtfulDays, moves } = await files.survey();
+      dispatch(daysShown(Object.entries(summaries).map(([day, summary]) => ({ day, summary }))));
+      unsaved.add(moves);
+      const unread = doubtfulDays.filter((day) => !getState().diary.days[day]);
+      if (unread.length > 0) await read(unread);
+    },
+
+    /** Takes stamped records that the user made or changed. */
+    edit(records) {
+      const { days } = getState().diary;
+      const loaded = daysNamedBy(records).filter((day) => days[day]);
+      const edited = withEdits(Object.fromEntries(loaded.map((day) => [day, { records: days[day] }])), records);
+      dispatch(daysShown(Object.entries(edited).map(([day, content]) => ({ day, ...content }))));
+      unsaved.add(records);
+    },
+
+    /** For sync: merges under a rule from utils/records/merge, and rejects unless the result is stored. */
+    merge: (records, keep) => inTurn(() => mergeAndShow(records, keep)),
+
+    flush: unsaved.flush,
+    close: unsaved.close,
+
+    clear: () =>
+      inTurn(async () => {
+        unsaved.waiting.length = 0;
+        await files.clear();
+        dispatch(diaryCleared());
+      }),
+  };
+}

@@ -1,0 +1,4 @@
+import { createAction } from "@reduxjs/toolkit";
+
+/** Returns every stored slice to a new install's state. */
+export const everythingErased = createAction("device/everythingErased");
