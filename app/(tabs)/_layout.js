@@ -1,0 +1,18 @@
+import { Redirect } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { useSelector } from "react-redux";
+import { TABS, TabBar } from "../../components/shell";
+import { selectOnboarded } from "../../storage/selectors";
+
+export default function TabsLayout() {
+  const onboarded = useSelector(selectOnboarded);
+  const midway = useSelector((state) => state.device.draft !== null);
+  if (!onboarded) return <Redirect href={midway ? "/questionnaire" : "/welcome"} />;
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

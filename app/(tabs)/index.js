@@ -1,0 +1,30 @@
+import { StorageNotice } from "../../components/shell";
+import { Gaps, LogDock, Motivation, Ring, TodayHeader, TodayPreview } from "../../components/today";
+import { TodayGuidance } from "../../components/todayGuidance";
+import { Page, PageScroll } from "../../components/ui";
+import { useToday } from "../../hooks/useToday";
+
+export default function TodayScreen() {
+  const { today, timeline, unlocked, started, motivation } = useToday();
+  if (!timeline) return null;
+  const { unit } = timeline.plan;
+  return (
+    <Page inTabs ownScroll testID="today">
+      <PageScroll first compact>
+        <StorageNotice />
+        {unlocked ? (
+          <>
+            <TodayHeader timeline={timeline} />
+            <Ring today={today} limit={timeline.current.dailyLimit} unit={unit} />
+            <Gaps today={today} />
+            <Motivation text={motivation} />
+            <TodayGuidance />
+          </>
+        ) : (
+          <TodayPreview timeline={timeline} started={started} />
+        )}
+      </PageScroll>
+      <LogDock unit={unit} unlocked={unlocked} />
+    </Page>
+  );
+}

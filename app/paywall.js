@@ -1,0 +1,37 @@
+import { Waiting } from "../components/forms";
+import { Benefits, Offerings } from "../components/paywall";
+import { Button, ErrorText, Page, PageBar, Text } from "../components/ui";
+import { goHome } from "../hooks/navigation";
+import { usePaywall } from "../hooks/usePaywall";
+import { formatDay } from "../utils/format/dates";
+
+export default function PaywallScreen() {
+  const { offerings, quitDate, lapsed, waiting, error, takesMoney, reload, buy, restore } = usePaywall();
+  return (
+    <Page
+      testID="paywall"
+      top={<PageBar glyph="close" label="Close" testID="paywall-close" onPress={goHome} />}
+      title={lapsed ? "Pick up where you left off" : "The full plan"}
+      subtitle={
+        lapsed
+          ? "Your subscription has ended. Your plan and logs are all kept."
+          : `Everything you need to reach zero on ${formatDay(quitDate, "long")}.`
+      }
+      footer={
+        <>
+          <ErrorText>{error}</ErrorText>
+          <Offerings offerings={offerings} onBuy={buy} onReload={reload} />
+          {takesMoney ? null : (
+            <Text variant="caption" tone="faint" centered>
+              This version takes no money. Either choice unlocks the plan.
+            </Text>
+          )}
+        </>
+      }
+    >
+      <Benefits />
+      <Button kind="plain" label="Restore purchase" testID="restore" onPress={restore} />
+      <Waiting label={waiting} />
+    </Page>
+  );
+}

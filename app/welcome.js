@@ -1,0 +1,22 @@
+import { router } from "expo-router";
+import { Button, Page, PageTitle, Text } from "../components/ui";
+import { Descent } from "../components/welcome";
+import { DISCLAIMER } from "../content/disclaimer";
+
+export default function WelcomeScreen() {
+  return (
+    <Page footer={<Button testID="welcome-start" label="Start" onPress={() => router.push("/questionnaire")} />}>
+      <Text variant="capitals" tone="faint">
+        Nicotine Quit Planner
+      </Text>
+      <Descent />
+      <PageTitle
+        title="Step down to zero"
+        subtitle="A few questions give you a staircase of daily limits and a quit date. Going over never sends you back."
+      />
+      <Text variant="caption" tone="faint">
+        {DISCLAIMER}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+export { DayStepper } from "./DayStepper";
+export { EntryList } from "./EntryList";

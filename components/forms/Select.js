@@ -1,0 +1,78 @@
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+import { Dropdown } from "react-native-paper-dropdown";
+import { themed } from "../../context/theme";
+import { corner, space } from "../../src/design";
+import { Glyph, Text, Touch } from "../ui";
+
+// The library's own face is a read-only text input, which a screen reader offers for typing.
+function Face({ label, selectedLabel }) {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}: ${selectedLabel}`} role="img" style={styles.face}>
+      <Text style={styles.value}>{selectedLabel}</Text>
+      <Glyph name="down" size={18} tone="muted" />
+    </View>
+  );
+}
+
+function Option({ option, value, onSelect, toggleMenu }) {
+  const styles = useStyles();
+  const chosen = option.value === value;
+  return (
+    <Touch
+      testID={`option-${option.value}`}
+      aria-label={chosen ? `${option.label}, chosen` : option.label}
+      style={styles.option}
+      onPress={() => {
+        onSelect(option.value);
+        toggleMenu();
+      }}
+    >
+      <Text style={styles.value}>{option.label}</Text>
+      {chosen ? <Glyph name="check" size={18} /> : null}
+    </Touch>
+  );
+}
+
+/** A dropdown of `{ value, label }` options, bound to a react-hook-form field. Values are strings. Not for sheets. */
+export function Select({ control, name, label, options, testID }) {
+  const styles = useStyles();
+  const { field } = useController({ control, name });
+  return (
+    <View style={styles.field}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Dropdown
+        hideMenuHeader
+        label={label}
+        options={options}
+        value={field.value}
+        onSelect={field.onChange}
+        testID={testID}
+        Touchable={Touch}
+        CustomDropdownInput={Face}
+        CustomDropdownItem={Option}
+        menuContentStyle={styles.menu}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  field: { gap: space.xs + 2 },
+  face: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  value: { flex: 1, fontSize: 17 },
+  menu: { borderRadius: corner.control, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  option: { flexDirection: "row", alignItems: "center", paddingHorizontal: space.lg },
+}));

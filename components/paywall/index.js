@@ -1,0 +1,2 @@
+export { Benefits } from "./Benefits";
+export { Offerings } from "./Offerings";

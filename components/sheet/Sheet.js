@@ -1,0 +1,99 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { Pressable, View, useWindowDimensions } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themed } from "../../context/theme";
+import { corner, motion, space } from "../../src/design";
+import { GlyphButton, Text, useColumn } from "../ui";
+import { SheetHost } from "./SheetHost";
+
+const TIMING = { duration: motion.settleMs };
+
+// The library's handle and background claim to be sliders, so these plain ones stand in.
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/**
+ * The whole of a route that is presented as a sheet. `onClose` is asked for by the close button, the backdrop, a drag
+ * down, Escape and Back. While `guarded`, dragging is off, so that `onClose` can ask a question first. `height` is for
+ * a short sheet; `actions` sit beside the title.
+ */
+export function Sheet({ title, actions, onClose, guarded, height, footer, scrollRef, testID, children }) {
+  const styles = useStyles();
+  const column = useColumn();
+  const insets = useSafeAreaInsets();
+  const screen = useWindowDimensions();
+  const tallest = screen.height - insets.top - space.xl;
+  const snapPoint = height ? Math.min(tallest, height * screen.fontScale + insets.bottom) : tallest;
+  return (
+    <SheetHost label={title} onClose={onClose}>
+      <GestureHandlerRootView style={styles.fill}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={[snapPoint]}
+          topInset={insets.top}
+          enableDynamicSizing={false}
+          enablePanDownToClose={!guarded}
+          keyboardBlurBehavior="restore"
+          animationConfigs={TIMING}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={onClose}
+        >
+          <View testID={testID} style={[styles.fill, { paddingBottom: insets.bottom }]}>
+            <View style={[column, styles.header]}>
+              <Text variant="section" heading={1} style={styles.fill}>
+                {title}
+              </Text>
+              {actions}
+              <GlyphButton glyph="close" label="Close" onPress={onClose} testID="sheet-close" style={styles.close} />
+            </View>
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+              <View style={[column, styles.content]}>{children}</View>
+            </BottomSheetScrollView>
+            {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </SheetHost>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: corner.round,
+    backgroundColor: colors.outline,
+  },
+  header: { flexDirection: "row", alignItems: "center", paddingVertical: space.xs },
+  close: { marginRight: -space.md },
+  content: { gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: { gap: space.sm, paddingVertical: space.md },
+}));

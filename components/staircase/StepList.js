@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../src/design";
+import { PageScroll } from "../ui";
+import { StepRail } from "./StepRail";
+import { StepRow } from "./StepRow";
+
+/** Every step, opened at the current one. The rail spaces its marks evenly, so all rows take the tallest row's height. */
+export function StepList({ timeline: { plan, steps, current }, locked, onOpen }) {
+  const scroll = useRef(null);
+  const [rowHeight, setRowHeight] = useState(80);
+  const offset = Math.max(0, current.index - 0.6) * rowHeight;
+  function showCurrent() {
+    scroll.current?.scrollTo({ y: offset, animated: false });
+  }
+  useEffect(showCurrent, [offset]);
+
+  function growToFit({ nativeEvent }) {
+    const measured = Math.round(nativeEvent.layout.height);
+    setRowHeight((height) => Math.max(height, measured));
+  }
+
+  return (
+    <PageScroll ref={scroll} onContentSizeChange={showCurrent}>
+      <View style={styles.stairs}>
+        <StepRail steps={steps} />
+        <View style={styles.rows}>
+          {steps.map((step) => (
+            <StepRow
+              key={step.index}
+              step={step}
+              unit={plan.unit}
+              share={step.dailyLimit / steps[0].dailyLimit}
+              locked={locked}
+              minHeight={rowHeight}
+              onLayout={growToFit}
+              onPress={() => onOpen(step)}
+            />
+          ))}
+        </View>
+      </View>
+    </PageScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  stairs: { flexDirection: "row", gap: space.sm },
+  rows: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+import { Text } from "../ui";
+
+export function Motivation({ text }) {
+  return text ? (
+    <Text tone="muted" centered testID="motivation">
+      “{text}”
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,11 @@
+export { Button, GlyphButton } from "./Button";
+export { Card, Notice } from "./Card";
+export { Confirm } from "./Confirm";
+export { ErrorText } from "./ErrorText";
+export { Figures } from "./Figures";
+export { Glyph } from "./Glyph";
+export { Group, Row } from "./Group";
+export { Mark } from "./Mark";
+export { Page, PageBar, PageScroll, PageTitle, useColumn } from "./Page";
+export { Text } from "./Text";
+export { Touch } from "./Touch";
