@@ -33,7 +33,7 @@ export const CUT_NOTES = [
   ["steeper", "Your first cut was {firstShare} of your day. This one is {share}, so expect to feel it more."],
   ["bigCut", "Losing {share} in one go is a big step, whatever the numbers look like."],
   ["smallCut firstCut", "A small cut, so that you can learn how cutting works."],
-  ["smallCut", "A small share of the step before. Slightly longer gaps should cover it."],
+  ["smallCut", "A small share of the step before, but it takes you {shareSoFar} below where you began."],
   ["", "Enough to notice, so decide beforehand where it will come from."],
 ];
 
@@ -41,6 +41,6 @@ export const CUT_NOTES = [
 export const BUYING_NOTES = [
   ["zero", "Put what you would have spent towards something that you want."],
   ["puff", "Puff counts on boxes are unreliable, so buy one refill at a time."],
-  ["beforeZero", "Get rid of whatever is left on the night before quit day."],
+  ["beforeZero !medicine", "Get rid of whatever is left on the night before quit day."],
   ["", "Count what you already have before you buy."],
 ];

@@ -265,7 +265,7 @@ const THE_PERSON = [
     "Until you are up and busy",
   ],
   [
-    "firstCut|late|last night",
+    "firstCut|last night",
     "A dip in the small hours",
     "Tiredness can pass for craving when you are up at night. Try food, light or movement first.",
     "Passes as you get moving",

@@ -49,7 +49,12 @@ function cutOf({ plan, steps }, index) {
       exactlyHalf: steps[index].dailyLimit === half,
       passesHalf: cut.from > half && steps[index].dailyLimit < half,
     },
-    words: { drop: formatQuantity(cut.drop, plan.unit), share: `${cut.percent}%`, firstShare: `${first.percent}%` },
+    words: {
+      drop: formatQuantity(cut.drop, plan.unit),
+      share: `${cut.percent}%`,
+      shareSoFar: `${Math.round(100 - (steps[index].dailyLimit * 100) / steps[0].dailyLimit)}%`,
+      firstShare: `${first.percent}%`,
+    },
   };
 }
 

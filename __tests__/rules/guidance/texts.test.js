@@ -60,6 +60,12 @@ test("every step has four different actions, and at least three that the step be
   expect(failing((steps) => steps.every((step, index) => isFresh(step, steps[index - 1])))).toEqual([]);
 });
 
+test("no action comes twice in a plan", () => {
+  const repeatsIn = ({ steps }) =>
+    steps.flatMap((step) => step.checklist.map(({ id }) => id)).filter((id, place, ids) => ids.indexOf(id) < place);
+  expect([...new Set(PLANS.flatMap(repeatsIn))]).toEqual([]);
+});
+
 test("every step says what to expect and for how long", () => {
   expect(
     failing((steps) => steps.every(({ notices }) => notices.length >= 3 && notices.every(({ lasts }) => lasts))),

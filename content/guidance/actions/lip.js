@@ -56,4 +56,24 @@ export const LIP_ACTIONS = {
   "lip-bare": ["lip late|last", "Spend one gap a day with nothing under your lip, not even a stand-in."],
   "lip-dentist": ["lip late", "Book a dental check for after your quit date, and mention any sore patches."],
   "lip-crunch": ["lip last|zero", "Stock up on things to chew: sugar-free gum, carrots, sunflower seeds."],
+
+  "lip-desk": ["lip early", "Clear the tin off your desk or table. What you can see, you want."],
+  "lip-travel": ["lip early", "Put the tin in the boot or the bottom of your bag before you travel."],
+  "lip-exercise": ["lip early", "Do any walk, sport or chore with an empty lip."],
+  "lip-calls": ["lip early|halfway", "Take the {use} out before calls and conversations, and leave it out afterwards."],
+  "lip-water": [
+    "lip early|halfway|late",
+    "Keep ice-cold water near you, and hold a sip against your gum when it wants the tingle.",
+  ],
+  "lip-night-out": [
+    "lip halfway|late",
+    "Before you next go out, count what is left of that day’s limit, and take only that.",
+  ],
+  "lip-screen": ["lip halfway|late", "Get through one episode, match or game with nothing in."],
+  "lip-honest-look": [
+    "lip late",
+    "Give one {use} your full attention, and note the minute when it stops doing anything.",
+  ],
+  "lip-offers": ["lip late", "Ask friends not to pass their tin your way, even if you ask."],
+  "lip-till": ["lip late", "Get your everyday shopping somewhere other than where you buy {many}."],
 };

@@ -19,7 +19,7 @@ export const MEDICINE_ACTIONS = {
   ],
   "gum-drinks": [
     "gum firstCut|early",
-    "Keep food and drink out of the 15 minutes before a piece, so that it works as it should.",
+    "Have no food or drink in the 15 minutes before a piece, so that it works as it should.",
   ],
   "gum-pockets": [
     "gum early|halfway",
@@ -72,8 +72,31 @@ export const MEDICINE_ACTIONS = {
     "medicine last",
     "Agree with a pharmacist what you will do if you want to smoke after your quit date.",
   ],
-  "med-leftovers": [
-    "medicine zero",
-    "Give the leftover {many} to someone you trust, or shut them away from children and pets.",
+  "med-leftovers": ["medicine zero", "Ask someone you trust to look after what is left, away from children and pets."],
+
+  "med-one-place": ["medicine early", "Gather the {many} from coats, bags and drawers into one place."],
+  "med-out-of-sight": ["medicine early", "Keep the pack in a closed drawer. What you can see, you want."],
+  "med-travel": ["medicine early", "Pack only the plain kind within reach for your next journey."],
+  "med-after-food": ["medicine early", "Follow one meal a day with fruit or a toothbrush instead of a {use}."],
+  "med-rate": ["medicine early|halfway", "For one day, score each urge out of 10, and let anything under 5 go by."],
+  "med-water": [
+    "medicine early|halfway|late",
+    "Keep ice-cold water near you, for when your mouth wants something sharp.",
   ],
+  "med-screen": ["medicine early|halfway|late", "Get through one episode or chapter with no {use}."],
+  "med-crunch": [
+    "medicine halfway|late",
+    "Cut up carrots or apples ahead of time, for when it is your mouth that is restless.",
+  ],
+  "med-spare": ["medicine halfway|late", "Seal your emergency {use} in an envelope, so that opening it is a decision."],
+  "med-what-for": [
+    "medicine late",
+    "Write down what first made you start on the {many}, and whether it still applies.",
+  ],
+  "med-shopping-list": ["medicine late", "Take the {many} off your regular shopping list."],
+  "med-honest-look": [
+    "medicine late",
+    "Note how you feel just before one {use} and 20 minutes after, then do the same with a mint.",
+  ],
+  "med-new-flavour": ["medicine late", "Find a plain gum or mint that tastes nothing like the nicotine kind."],
 };

@@ -48,6 +48,26 @@ export const ROUTINE_ACTIONS = {
   ],
   "light-start": ["bigCut !zero", "Move what you can out of the first two days of this step."],
   "early-night": ["!baseline !zero", "Go to bed half an hour earlier for the first two days of this step."],
+
+  "water-bottle": ["early|halfway|late", "Fill a water bottle when you get up, and take it wherever you go."],
+  "regular-meals": [
+    "early|halfway|late",
+    "Plan regular meals for the first three days. Urges are louder on an empty stomach.",
+  ],
+  "new-route": ["early|halfway|late", "Try a different way to somewhere that you go often."],
+  playlist: ["early|halfway|late", "Choose one song of about four minutes to be your waiting-it-out song."],
+  "pocket-thing": ["early|halfway|late", "Find something small to fiddle with, and keep it in your pocket."],
+  daylight: ["halfway|late", "Pick a time each day for ten minutes outdoors, with nothing in your hands."],
+  "small-project": [
+    "halfway|late",
+    "Start something that you can pick up for five minutes: a jigsaw, a sketch, a drawer to sort.",
+  ],
+  "hard-task": ["halfway|late", "Move your most demanding task to the part of the day when you feel steadiest."],
+  bath: [
+    "halfway|late",
+    "Set aside time for a bath or a long shower on the second day, when you may be most restless.",
+  ],
+  "exercise-date": ["late", "Arrange a swim, a ride or a long walk with someone during this step."],
 };
 
 /** People, reasons and rewards. */
@@ -98,6 +118,8 @@ export const SUPPORT_ACTIONS = {
   "ask-coach": ["early|halfway|late", "Tell the coach which moment of this step worries you most."],
   "house-rule": ["early|halfway|late", "Ask anyone who uses nicotine around you to keep theirs out of sight."],
   "plan-celebration": ["late", "Decide how you will mark your first week at zero, and who with."],
+  "thank-helper": ["late", "Thank someone who has helped, and tell them how close zero is."],
+  "quit-day-diary": ["late", "Look at what else falls in the week of your quit date, and move anything that can wait."],
   "read-debriefs": [
     "early|halfway|late",
     "Read your recent debriefs in Progress, and find what your easiest day had going for it.",

@@ -36,7 +36,7 @@ export const TOBACCO_ACTIONS = {
     "Leave your phone and your drink indoors when you smoke, so that it is only a cigarette.",
   ],
   "cig-smokers-corner": [
-    "cigarette halfway",
+    "cigarette late",
     "Find somewhere to take a break that is out of sight of the smokers’ corner.",
   ],
   "cig-other-hand": [
@@ -90,4 +90,29 @@ export const TOBACCO_ACTIONS = {
   "heat-recycling": ["heated last", "Find out where you can hand in the device on the day before you quit."],
   "heat-no-cigarettes": ["heated zero", "Check coats, bags and the car for stray sticks and old cigarettes."],
   "heat-pocket": ["heated zero", "Put a pen or a small bottle of water where you used to carry the device."],
+
+  "tob-table": ["tobacco early", "Clear {kit} off tables and worktops. What you can see, you want."],
+  "tob-standing": ["tobacco early", "Pick one chair where you often have a {use}, and retire it from that job."],
+  "tob-waiting": ["tobacco early", "Choose something else to do while you wait for a bus, a kettle or a friend."],
+  "tob-reward": [
+    "tobacco early|halfway",
+    "Spot the {use} that marks the end of a task, and stretch or make a drink there instead.",
+  ],
+  "tob-walking": ["tobacco early|halfway", "Make it a rule not to have a {use} while you are walking anywhere."],
+  "tob-night-out": [
+    "tobacco halfway|late",
+    "Before you next go out, count what is left of that day’s limit, and take only that.",
+  ],
+  "tob-mints": ["tobacco halfway|late", "Put mints or sugar-free gum in the pocket where you carry {kit}."],
+  "tob-honest-look": [
+    "tobacco halfway|late",
+    "Give one {use} your full attention, taste and all, and write down what it was really like.",
+  ],
+  "tob-gifts": ["tobacco late", "Tell anyone who buys or lends you {many} that you would rather they didn’t."],
+  "tob-old-spot": [
+    "tobacco late",
+    "Tidy the spot where you have most of your {many}, and put a plant or a chair in the way.",
+  ],
+  "tob-free-places": ["tobacco late", "List three places that you like where tobacco isn’t allowed, and visit one."],
+  "tob-fresh-mouth": ["tobacco late", "Carry a toothbrush. A clean mouth makes the next {use} less inviting."],
 };

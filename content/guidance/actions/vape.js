@@ -85,4 +85,24 @@ export const VAPE_ACTIONS = {
     "If you used to smoke, rate out of 10 how sure you are of not going back. Under 7, choose a gentler pace.",
   ],
   "vape-hands": ["vape zero", "Put something of the same size, such as a pen or lip balm, in the vape’s usual pocket."],
+
+  "vape-travel": ["vape early", "Put the vape in the boot or the bottom of your bag before you travel."],
+  "vape-bathroom": ["vape early", "Leave the vape behind on small trips, such as to the kitchen or the bathroom."],
+  "vape-no-lanyard": ["vape early", "Get rid of any lanyard, stand or holder that keeps the vape on show."],
+  "vape-water-first": [
+    "vape early|halfway",
+    "Drink some water before each vape break. A dry mouth can pass for an urge.",
+  ],
+  "vape-flavour": [
+    "vape early|halfway|late",
+    "Find a gum or a tea close to your usual flavour, for when it is the taste that you want.",
+  ],
+  "vape-empty-breath": [
+    "vape halfway|late",
+    "Try a slow breath in through pursed lips, as if you were vaping, and a long one out.",
+  ],
+  "vape-night-out": ["vape halfway|late", "Next time you go out, ask a friend to carry the vape for you."],
+  "vape-lock-away": ["vape late", "Find a box with a lid for the vape, and keep it on a high shelf between breaks."],
+  "vape-honest-look": ["vape late", "Give one vape break your full attention, and write down what it was really like."],
+  "vape-loyalty": ["vape late", "Delete your saved card and loyalty account at the shop that you buy from."],
 };

@@ -77,7 +77,7 @@ export const MIDDLE_THEMES = {
     when: "halfway risky !few",
     title: "Take on your hardest hours",
     text: "The easy ones have mostly gone, so this cut reaches the time that you named as risky, {risky}. Go into it with something already arranged.",
-    action: "Plan the first 20 minutes of your risky time, {risky}, somewhere that you don’t use nicotine.",
+    action: "Arrange to spend the 20 minutes from {riskyStart} somewhere that you never use nicotine.",
   },
   "smoke-breaks": {
     when: "halfway tobacco !few",
