@@ -14,11 +14,11 @@ export const NOW = Date.parse("2027-01-06T12:00:00Z");
 export const someEmail = () => `${randomUUID()}@example.com`;
 
 /** Stops when test `t` ends. `parts` replace the parts of `buildApp`. */
-export async function startServer(t, { env, database, ...parts } = {}) {
-  database ??= await createDatabase();
+export async function startServer(t, { env, ...parts } = {}) {
+  const database = await createDatabase();
   const settings = readSettings({ LOG_LEVEL: "silent", ...database.env, ...env });
   const codes = new Map();
-  const server = { now: NOW, db: await openDatabase(settings), codeFor: (email) => codes.get(email) };
+  const server = { now: NOW, settings, db: await openDatabase(settings), codeFor: (email) => codes.get(email) };
   const sendCode = async (email, code) => codes.set(email, code);
   const app = buildApp({ db: server.db, settings, clock: () => server.now, sendCode, ...parts });
   t.after(async () => {

@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
+import { readFileSync, readdirSync } from "node:fs";
+import { join } from "node:path";
 import { test } from "node:test";
 import { apiClient } from "../../test/apiClient.js";
 import { logAt, logsByCount, subscriberRecords } from "../../test/samples.js";
+import { onPostgres } from "../../test/testDatabase.js";
 import { NOW, someEmail, startServer } from "../../test/testServer.js";
 import { range } from "../../utils/numbers.js";
 import { DAY_MS, MINUTE_MS, toIso } from "../../utils/time/days.js";
@@ -105,6 +108,17 @@ test("deleting an account removes all of it and nothing else", async (t) => {
   assert.equal((await tablet.call("GET", "/sync")).status, 401);
   assert.deepEqual(await everyRow(server.db), before);
   assert.deepEqual(await (await server.signIn(EMAIL)).exported(), []);
+});
+
+test("a deleted account leaves no trace in SQLite's files", { skip: onPostgres }, async (t) => {
+  const { server } = await setUp(t);
+  const { dataDir } = server.settings;
+  const onDisk = (text) => readdirSync(dataDir).some((file) => readFileSync(join(dataDir, file)).includes(text));
+  const phone = await server.signIn(EMAIL);
+  await phone.push(subscriberRecords({ motivation: "For my daughter" }));
+  assert.deepEqual([EMAIL, "daughter"].map(onDisk), [true, true]);
+  await phone.succeed("DELETE", "/account");
+  assert.deepEqual([EMAIL, "daughter"].map(onDisk), [false, false]);
 });
 
 for (const existing of [false, true]) {

@@ -44,9 +44,9 @@ test("hashed files are compressed and cached for good, and records never are", a
   assert.equal((await (await signIn()).call("GET", "/export")).headers.get("cache-control"), "no-store");
 });
 
-test("with no web build, pages are a plain 404", async (t) => {
-  const { url } = await startServer(t, { env: { WEB_DIR: join(tmpdir(), "planner-never-built") } });
-  for (const path of ["/", "/coach"]) assert.equal((await fetch(url + path)).status, 404);
+test("with no web build, a page says how to make one", async (t) => {
+  const { visitor } = await startServer(t, { env: { WEB_DIR: join(tmpdir(), "planner-never-built") } });
+  for (const path of ["/", "/coach"]) assert.match((await visitor.call("GET", path)).body.error, /build:web/);
 });
 
 test("the privacy and terms pages hold the app's own texts", async (t) => {

@@ -1,7 +1,7 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from "kysely";
+import { Kysely, Migrator, PostgresDialect, SqliteDialect, SqliteIntrospector, sql } from "kysely";
 import pg from "pg";
 import { MIGRATIONS } from "./migrations.js";
 
@@ -13,6 +13,9 @@ export function sqliteDialect(file) {
   // A phone drops a write from its queue once it is acknowledged, so it must be on disk by then.
   database.pragma("synchronous = FULL");
   database.pragma("secure_delete = ON");
+  // A full push touches about 1,000 index pages, so the default would copy the write-ahead log back after each one.
+  database.pragma("wal_autocheckpoint = 16000");
+  database.pragma("temp_store = MEMORY");
   return new SqliteDialect({ database });
 }
 
@@ -37,4 +40,9 @@ export function openDatabase({ databaseUrl, dataDir }) {
   if (databaseUrl) return openMigrated(postgresDialect(databaseUrl));
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return openMigrated(sqliteDialect(join(dataDir, SQLITE_FILE)));
+}
+
+/** SQLite overwrites deleted rows, but its write-ahead log holds their earlier pages until it is emptied. */
+export async function dropDeletedPages(db) {
+  if (db.introspection instanceof SqliteIntrospector) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -1,5 +1,6 @@
 import { Readable } from "node:stream";
 import { PUSH_BYTES, PUSH_RECORDS } from "../../constants/api.js";
+import { dropDeletedPages } from "../db/open.js";
 import { deleteUser, writeAs } from "../db/users.js";
 import { checkedBody } from "../refusal.js";
 import { exportText, pullPage } from "../sync/pull.js";
@@ -29,6 +30,7 @@ export async function recordRoutes(app, { db, clock, limited }) {
 
   app.delete("/account", limited("general"), async (request, reply) => {
     await deleteUser(db, request.user.id);
+    await dropDeletedPages(db);
     return reply.code(204).send();
   });
 }
