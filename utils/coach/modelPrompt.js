@@ -1,5 +1,6 @@
 import { MODEL_RULES } from "../../content/coach/modelRules.js";
 import { CHAT_LENGTH } from "../../constants/limits.js";
+import { stepDetail } from "../guidance/stepDetail.js";
 import { MINUTE_MS } from "../time/days.js";
 import { riskyBlocks } from "../time/riskyBlocks.js";
 import { clockHour, hoursOf, money, quantity } from "./wording.js";
@@ -9,6 +10,11 @@ const THREAD_LENGTH = 6000;
 const LISTED_STEPS = 40;
 
 const minutes = (milliseconds) => (milliseconds === null ? null : Math.floor(milliseconds / MINUTE_MS));
+
+function guidanceFor(situation, step) {
+  const { briefing, expect, actions } = stepDetail({ ...situation, index: step.index });
+  return { briefing, expect, actions };
+}
 
 // Numbers, dates and fixed words only: nothing that a user typed may reach the system message.
 function factsOf(situation) {
@@ -35,6 +41,8 @@ function factsOf(situation) {
     riskyHours: riskyBlocks(profile.riskyHours).map(hoursOf),
     saved: savings.money.map(({ amount, currency }) => money(amount, currency)),
     avoided: savings.avoided.map((kind) => quantity(kind.amount, kind)),
+    thisStep: guidanceFor(situation, current),
+    nextStep: situation.next && guidanceFor(situation, situation.next),
     recentDays: situation.recentDays,
     steps: steps
       .slice(Math.max(0, Math.min(current.index, steps.length - LISTED_STEPS)))

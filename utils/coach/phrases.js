@@ -1,6 +1,8 @@
 // Compiles the phrase notation of content/coach/, which docs/coach.md describes. It is matched against the output of
-// `readingsOf`, where every word ends in a space. Gaps are bounded, so matching is linear in the message.
+// reading.js, where every word ends in a space. Gaps are bounded, so matching is linear in the message.
 const gap = (word, most) => `(?:${word} ){0,${most}}`;
+// People run clauses together without stops, so these words end one too.
+const CLAUSE_OPENER = "(?:and|but|so|because|i|im|ive|id|lol|tbh|honestly|now|please|help|-)";
 const SYMBOLS = {
   "(": "(?:",
   "!(": "(?!",
@@ -9,10 +11,11 @@ const SYMBOLS = {
   "..": gap("[^ .]+", 3),
   "...": gap("[^ .]+", 7),
   "~": gap("(?!(?:i|im|ive|id) )[^ ]+", 8),
+  "-": gap("(?!(?:i|im|ive|id) )[^ .]+", 7),
   "#": "\\d+ ",
   _: "(?:[^ ]+ )",
-  ".": "\\. ",
-  "^": "(?<=\\. )",
+  ".": `(?:\\. |(?=${CLAUSE_OPENER} ))`,
+  "^": "(?<=(?:\\.| and| but) )",
 };
 const TOKEN = /@[a-zA-Z]+|\*?[a-z0-9]+\*?|<!\(|!\(|\)>|\.{1,3}|\S| /g;
 const NEARBY = gap("[^ ]+", 5);

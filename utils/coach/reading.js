@@ -2,6 +2,7 @@ import { SHORTHAND } from "../../content/coach/shorthand.js";
 import { plainText } from "../input/typedText.js";
 
 const LETTER_FOR = { 0: "o", 1: "i", 3: "e", 4: "a", "@": "a", $: "s", "*": "" };
+const BREAKS = [".", ",", "and", "but"];
 const LONGEST_WORD = 24;
 const ONE_SLIP_FROM = 5;
 const BY_SOUND_FROM = 7;
@@ -11,13 +12,21 @@ const shorthand = new Map(
 );
 
 function wordsOf(text) {
-  const plain = plainText(text.replace(/[´`]/g, "").replace(/\n/g, " . "))
+  const plain = plainText(
+    String(text ?? "")
+      .replace(/[´`]/g, "")
+      .replace(/\n/g, " . "),
+  )
     .normalize("NFD")
     .replace(/[\u0300-\u036f\u00ad'‘’ʼ]/g, "")
     .replace(/([a-z])([0134@$*])(?=[a-z])/g, (_, before, mark) => before + LETTER_FOR[mark])
+    .replace(/[$£€¥]/g, " money ")
     .replace(/(\d)[.,](?=\d)/g, "$1");
-  const tokens = plain.match(/[a-z]+|\d+|[.!?;]+/g) ?? [];
-  return tokens.map((token) => (/\w/.test(token) ? (shorthand.get(token) ?? token) : "."));
+  const tokens = plain.match(/[a-z]+|\d+|[.!?;]+|[,:()–—]| - /g) ?? [];
+  return tokens.map((token) => {
+    if (/\w/.test(token)) return shorthand.get(token) ?? token;
+    return /[.!?;]/.test(token) ? "." : ",";
+  });
 }
 
 const squeezed = (word) => word.replace(/(.)\1+/g, "$1");
@@ -52,14 +61,18 @@ export function spellerOf({ keyWords, lookalikes }) {
   };
 }
 
-/** A message as typed and, if that differs, with its typos mended: " . plain words . with a stop for each sentence . " */
+const written = (words) => ` . ${words.filter((word) => word !== ",").join(" ")} . `;
+
+/** A message as plain words with its typos mended: " . a stop stands between sentences . " */
+export const readingOf = (text, spell) => written(wordsOf(text).map(spell));
+
+/** Every way to read a message: with and without mending, with commas as stops, and with "Can't. Breathe." as one. */
 export function readingsOf(text, spell) {
-  const words = wordsOf(String(text ?? ""));
-  const unbroken = words.filter((word) => word !== ".");
-  // "Can't. Breathe." is one sentence.
-  const staccato = unbroken.length <= 2 * (words.length - unbroken.length);
-  const forms = staccato ? [unbroken, words] : [words];
-  return [
-    ...new Set([...forms, ...forms.map((form) => form.map(spell))].map((reading) => ` . ${reading.join(" ")} . `)),
-  ];
+  const typed = wordsOf(text);
+  const readings = [typed, typed.map(spell)].flatMap((words) => [
+    words,
+    words.map((word) => (word === "," ? "." : word)),
+    words.filter((word, at) => word !== "." || !BREAKS.includes(words[at - 2] ?? ".")),
+  ]);
+  return [...new Set(readings.map(written))];
 }

@@ -6,6 +6,7 @@ import * as support from "./answers/support.js";
 import { understand } from "./understand.js";
 
 const MOST_ANSWERS = 2;
+// An intent is answered by the function of its name, or else by its fixed text.
 const ANSWERS = { ...figures, ...plan, ...support };
 
 function answer(intent, situation, reading) {

@@ -1,4 +1,5 @@
 import {
+  HINTS,
   INTENTS,
   INTENT_SPELLING,
   INTENT_WORDS,
@@ -7,7 +8,7 @@ import {
   TIMED_GREETING,
 } from "../../content/coach/intents.js";
 import { finderOf, patternOf } from "./phrases.js";
-import { readingsOf, spellerOf } from "./reading.js";
+import { readingOf, spellerOf } from "./reading.js";
 
 const CLAUSE_BREAK = / \. | (?:and|also|but|plus) (?=(?:how|when|what) )/;
 
@@ -21,12 +22,12 @@ export function chooserOf(signsByName) {
 }
 
 const intentOf = chooserOf(INTENTS);
-const smallTalkOf = chooserOf(SMALL_TALK);
+const fallbackOf = chooserOf({ ...SMALL_TALK, ...HINTS });
 
 /** What a message is about, clause by clause: `{ intents, reading }`. No intents means that it was not understood. */
 export function understand(text) {
-  const reading = readingsOf(text, spell).at(-1).replace(greeting, " . hello . ").replace(goodbye, " . bye . ");
+  const reading = readingOf(text, spell).replace(greeting, " . hello . ").replace(goodbye, " . bye . ");
   const asked = reading.split(CLAUSE_BREAK).map((clause) => intentOf(` . ${clause} . `));
   const intents = [...new Set(asked.filter(Boolean))];
-  return { reading, intents: intents.length > 0 ? intents : [smallTalkOf(reading)].filter(Boolean) };
+  return { reading, intents: intents.length > 0 ? intents : [fallbackOf(reading)].filter(Boolean) };
 }

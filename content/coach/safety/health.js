@@ -7,17 +7,17 @@ export const PROFESSIONAL_SIGNS = [
   "heart|hearts|heartbeat*|heartrate|pulse|bpm|ticker",
   "blood pressure|bloodpressure|bp|hypertens*",
   "diabet*|prediabet*|blood (sugar*|glucose)|type (1|2|one|two)|t (1|2)|my sugars|sugar levels|(hb)? a 1 c|aic|hbaic|hypos|hypoglyc*",
-  "ulcer*|epilep*|seizure*|(history of|used to have|get|have) fits",
+  "ulcer*|epilep*|seizure*|(history of|used to have|get|have|take|had) fits",
   "(mouth|gums|gumline|my gum|tongue|lip|lips|cheek|tooth|teeth|jaw) & (hole*|wound*|cut|crack*|growth|white|spot|spots|numb|sting*|irritat*|inflam*|tender|rot*|wobbl*|sore|sores|bleed*|bled|blood|lump*|bump*|patch*|lesion*|blister*|reced*|recession|pain*|hurt*|ache*|aching|loose|white spot*|raw|swollen|infect*|heal*|burn*|killing me|peeling)",
   "toothache|canker*|gum disease|gingivitis|leukoplakia|abscess|tmj|lump .. (neck|throat)",
-  "<!(so|is|its|how)> depress*|depressed|hopeless* !(at)|worthless|(hate|loathe) myself|despair*",
+  "<!(so|is|its|how|anti)> depress*|depressed|hopeless* !(at)|worthless|(hate|loathe) myself|despair*",
   "(feel*|felt|been|im|am|mood) (so|really|very|pretty|quite|this|just|is|has been)? (@low) & @lasting",
   [
     "(low mood|cry|cries|crying|in tears|sadness|no joy|no interest|nothing .. (good|fun|enjoyable)|dark (place|cloud|hole))",
     "@lasting",
   ],
   "(cant|can not) (stop crying|get out of bed)|(dont|cant) enjoy anything|lost interest in everything|nothing .. (happy|joy|matters)",
-  "(im|i am|im only|i am only|im just|just turned|i turned|aged|age|turning) @teenAge !(@counted)",
+  "(im|i am|im only|i am only|im just|just turned|i turned|i turn|ill be|i will be|aged|my age is|turning) @teenAge !(@counted)",
   "@teenAge (year old|y o)|^ @teenAge (m|f)|under (18|eighteen) !(@counted|today)|underage|under age|(im|i am) (a|still a|only a) (minor|teen|teenager|kid|child)|not (18|eighteen) (yet|until|till)",
   "(im|i am) (still)? (in|at) (high|secondary|middle) school|(im|i am) in (year|grade) (7|8|9|10|11|12)|(7|8|9|10|11) th grade*|my gcses|(in|at) (high|middle|secondary) school !(i|when)|highschool*|sophomore|sixth form*|my (teacher|teachers|parents) .. (caught|found|ground*)|too young to buy",
   "my (teen|teenager|teenage _) .. (vap*|smok*|using|uses)",
@@ -29,6 +29,14 @@ export const PROFESSIONAL_SIGNS = [
     "(feel*|felt|been|mood) .. (@low) !(on|to|about|from|the|a|#)",
     "@lasting|since|(isnt|not|never) (getting)? (any)? better|getting worse",
   ],
+  [
+    "tearful|weepy|numb inside|empty inside|joyless|(not|havent) .. like myself|no (energy|motivation) for anything",
+    "@lasting",
+  ],
+  // Whatever else is said about the body or a doctor's concern is passed on, since the coach cannot weigh it.
+  "(doctor|doc|gp|nurse|consultant|specialist|hospital) .. (worried|concerned|warned|found|diagnosed|referred)|diagnosed|(pressure|sugar) readings|my (surgery|operation|condition)",
+  "my (_)? (@limb|legs|throat|neck|eye|eyes|lips|stomach|belly|skin|body|lungs|fingers|feet|vision|voice) ... (@hurting|numb|tingl*|wrong|odd|swollen|bleed*|twitch*|weak|blue|not right|scar*|worr*)",
+  "bleeding !(me dry)|blood in|fever|lump|tremor*|panic attack*|(feel|feeling|im) (really|very|so|seriously) (ill|unwell|poorly|faint)|feel faint",
 ];
 
 export const MEDICINE_SIGNS = [

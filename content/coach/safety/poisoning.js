@@ -2,7 +2,7 @@
 const exposureOf = (who) => [
   `${who} ~ (@ingested|@handled) ~ @nicotine`,
   // Whatever the verb, unless they are only the reason for quitting, the company, or the one with an opinion.
-  `<!(@beside)> ${who} !(@remarking) ~ @nicotine`,
+  `<!(@beside)> ${who} !(@remarking) - @nicotine`,
   [who, `(@them|it) !(@remarking|is|was|s) ~ (a|an|my|the|some|#) .. @nicotine`],
   `${who} ~ (@ingested|@handled) .. (the|a) (whole|entire|full) (tin|pack|packet|box|bottle|can|tub|strip|lot)`,
   [
@@ -42,7 +42,8 @@ export const POISON_SIGNS_SHARED_WITH_PETS = [
   "(drank|drunk|drinking|sipped|swig*|gulp*|licked|mouthful|downed|chugg*|necked|tasted) .. @liquid|(gulp*|downed|washed) .. @nicotine",
   "(ate|eaten) (a|an|my|the|some|#) (used|whole)? (pouch*|cigarette*|butt*|snus|zyn*|pod)",
   "(@liquid|nicotine|leak*) ... (in|into|on|onto|over|down) .. (eye|eyes|skin|hand|hands|finger*|arm|arms|leg|legs|lap|face|mouth|lips|tongue|throat|myself|me .|cut)",
-  "(eye|eyes|skin) & @liquid",
+  ["(my|@their) (eye|eyes|skin)", "@liquid|tank|filling|coil"],
+  "(mg|nic|vape) (stuff|bottle) ... (on|onto|over|down|in|into) my",
   "(covered|soak*|drench*|spil*|splash*|squirt*) & @liquid",
   "(@them|@adult) .. (ate|eaten|drank|swallowed) .. @nicotine",
   ["@symptom", "@use"],

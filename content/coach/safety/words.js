@@ -14,6 +14,7 @@ export const SAFETY_WORDS = {
   adult: `husband, wife, partner, boyfriend, girlfriend, bf, gf, mum, mom, mother, dad, father, friend, mate, brother,
     sister, flatmate, roommate, nan, gran, grandma, grandad, grandpa, colleague, someone, somebody`,
   them: "he, she, they, hes, shes, theyve, theyre",
+  newSubject: "^ <!(and|but)> !(@them|it|its|now)",
   their: "his, her, their, its",
   liquid:
     "liquid*, juice, nic (salt|salts|shot|shots), refill*, vape (oil|fluid), nicotine (base|solution|concentrate)",
@@ -28,14 +29,14 @@ export const SAFETY_WORDS = {
     got (my|the|a|some|one|to), (hands|paws) on, (play|plays|played|playing) with, grabbed, found, opened, took, taken,
     tried, used, using, hit, had, has, stole, nicked, picked up, holding, touched, spil*, tore, ripped, shredded,
     destroyed, raided, knocked, stepped in, walked (in|through), covered in, exposed, spat, spit, with (my|a|an|the)`,
-  beside: `(for|with|around|near|of|from|to|about|walk|walks|walking|walked|feed|feeding|after|before|once|until|promised|told|put|i took|take|taking|dropped|dropping) (my|the|our|a)? (little|two|three|#)?`,
-  remarking: `(really|always|keeps|keep|has|have|is|are|just|both)? (hate*|want*|ask*|beg*|nag*|told|tell*|said|says|saw|see|seeing|caught|know*|knew|found out|proud|deserve*|need*|stress*|driv*|asleep|in bed|went|go|goes|made me|make me|makes me|think i|help*)`,
+  beside: `(for|with|around|near|of|from|to|about|walk|walks|walking|walked|feed|feeding|after|before|once|until|promised|told|put|up|i took|take|taking|dropped|dropping) (my|the|our|a)? (little|two|three|#)?`,
+  remarking: `(really|always|keeps|keep|has|have|is|are|just|both)? (hate*|want*|ask*|beg*|nag*|told|tell*|said|says|saw|see|seeing|caught|know*|knew|found out|proud|deserve*|need*|stress*|driv*|asleep|in bed|went|go|goes|made me|make me|makes me|think i|help*|is my|gets more|sat)`,
   symptom: `dizz*, light headed*, lightheaded*, woozy, giddy, (room|head) .. spin*, @vomiting`,
-  vomiting: `vomit*, puk*, barf*, retch*, spew*, hurl*, heaving, gagging, yak*, green* out, whitey, chunder*, (throw|throws|threw|thrown|throwing|chucking) up,
+  vomiting: `vomit*, puk*, barf*, retch*, spew*, hurl*, heaving, gagging !(for), yak*, green* out, whitey, chunder*, (throw|throws|threw|thrown|throwing|chucking) up,
     (been|being|be) sick !(of), was sick (after|twice|everywhere)`,
   queasy: `nause*, queasy, sweat*, clammy, shaky, shaking, trembl*, drool*, pale, (stomach|tummy) cramp*,
-    (feel|feels|feeling|felt|making me|made me|makes me) .. (sick|ill|unwell|faint) !(of|and tired)`,
-  use: "@nicotine, vaping, smoke, smoked, smoking, puff*, hit, hits, hitting, piece*, stick, sticks, nonstop, non stop, rip*, use, used, using, chain*, drag*, too many, too much, mg",
+    (feel|feels|feeling|felt|making me|made me|makes me) .. (sick|ill|unwell|faint|green) !(of|and tired)`,
+  use: "@nicotine, vaping, smoke, smoked, smoking, puff*, cigar, cigars, shisha, hookah, hit, hits, hitting, piece*, stick, sticks, nonstop, non stop, rip*, use, used, using, chain*, drag*, too many, too much, mg",
   hurting: `pain*, hurt*, ache*, aching, achy, tight*, pressure, heavy, heaviness, crush*, squeez*, burn*, stab*, sore,
     discomfort, cramp*, twinge*, sting*, constrict*, clench*, agony, killing me, on fire, weight, elephant, band, vice,
     vise, explod*, weird, funny, strange, sitting on, standing on, caving`,
@@ -64,4 +65,5 @@ export const SAFETY_WORDS = {
 };
 
 /** From the mention of an animal up to the next mention of a person. */
-export const PET_CLAUSE = "@pet (!(i|im|ive|me|myself|we|@adult|my (face|throat|lips|tongue|arm|eye|eyes|skin)) _)+";
+export const PET_CLAUSE =
+  "<!(@beside)> @pet !(@remarking) (!(i|im|ive|me|myself|we|@newSubject|@adult|my (face|throat|lips|tongue|arm|eye|eyes|skin)) _)+";

@@ -8,10 +8,10 @@ import { date, figure, listed, money, quantity, say } from "../wording.js";
 export function standing(situation) {
   const { stage, used, limit, left, over } = situation;
   const [logged, allowed] = [quantity(used, situation), quantity(limit, situation)];
-  if (stage === "preview") return `Your plan hasn't started yet. Its first limit will be ${allowed} a day.`;
+  if (stage === "preview") return `Your plan hasn’t started yet. Its first limit will be ${allowed} a day.`;
   if (limit === 0) return `Your limit is 0 now, and you have logged ${used > 0 ? logged : "nothing"} today.`;
-  if (used === 0) return `Today's limit is ${allowed}, and you have logged nothing so far.`;
-  const soFar = `Today's limit is ${allowed} and you have logged ${figure(used, situation)}`;
+  if (used === 0) return `Today’s limit is ${allowed}, and you have logged nothing so far.`;
+  const soFar = `Today’s limit is ${allowed} and you have logged ${figure(used, situation)}`;
   if (over > 0) return `${soFar}, which is ${figure(over, situation)} over.`;
   return left > 0 ? `${soFar}, so you have ${figure(left, situation)} left.` : `${soFar}, so you are right at it.`;
 }
@@ -77,7 +77,7 @@ export function sinceLastUse(situation) {
 
 export function gap(situation) {
   const { lastLoggedDay, longestGapMs, limit } = situation;
-  if (!lastLoggedDay) return "You haven't logged a use yet, so there is no gap to measure.";
+  if (!lastLoggedDay) return "You haven’t logged a use yet, so there is no gap to measure.";
   return say(
     longestGapMs !== null && `Your longest gap today is ${formatDuration(longestGapMs)}.`,
     sinceLastUse(situation),

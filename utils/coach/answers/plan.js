@@ -9,11 +9,11 @@ import { date, dateAhead, figure, quantity, say } from "../wording.js";
 import { standing } from "./figures.js";
 
 const ifPreview = ({ stage }) =>
-  stage === "preview" && "Your plan hasn't started yet, so these dates count from today.";
+  stage === "preview" && "Your plan hasn’t started yet, so these dates count from today.";
 
 export function quitDate(situation) {
   const { stage, quitDate: day, today, timeline } = situation;
-  if (day === today) return "Today is your quit date. From here the limit is 0, and I'm here for any craving.";
+  if (day === today) return "Today is your quit date. From here the limit is 0, and I’m here for any craving.";
   if (day < today) {
     const after = stage === "completed" ? "Your plan is complete." : "You are on the last step.";
     return say(`Your quit date was ${date(day, situation)}.`, after, standing(situation));
@@ -35,14 +35,14 @@ export function next(situation) {
   return say(
     `Your next step starts on ${dateAhead(step.startDate, situation)}.`,
     `The limit goes from ${figure(limit, situation)} to ${quantity(step.dailyLimit, situation)} a day${step.dailyLimit === 0 ? ", so that is your quit date" : ""}.`,
-    ifPreview(situation) || "Ask me how to prepare when you're ready.",
+    ifPreview(situation) || "Ask me how to prepare when you’re ready.",
   );
 }
 
 export function tomorrow(situation) {
   const { dailyLimit } = stepOn(situation.timeline.steps, addDays(situation.today, 1));
   return dailyLimit === situation.limit
-    ? say(`Tomorrow's limit is ${quantity(dailyLimit, situation)}, the same as today's.`, next(situation))
+    ? say(`Tomorrow’s limit is ${quantity(dailyLimit, situation)}, the same as today’s.`, next(situation))
     : next(situation);
 }
 
@@ -82,7 +82,7 @@ export function overRule({ stage, limit, timeline: { current } }) {
   if (stage === "completed")
     return "Going over erases nothing. Your plan stays complete, and you keep your savings and milestones.";
   const moves = limit === 0 ? "your quit date stays where it is" : "the later dates move back with it";
-  return `Going over erases nothing. If ${daysOverToExtend(current.stepDays)} or more of a step's ${current.stepDays} days end over the limit, you get another ${current.stepDays} days on that step, and ${moves}.`;
+  return `Going over erases nothing. If ${daysOverToExtend(current.stepDays)} or more of a step’s ${current.stepDays} days end over the limit, you get another ${current.stepDays} days on that step, and ${moves}.`;
 }
 
 export function over(situation) {
@@ -90,9 +90,11 @@ export function over(situation) {
   const window = timeline.current.windows.find(({ firstDay, lastDay }) => firstDay <= today && today <= lastDay);
   const count = stage === "active" && window ? daysOver(window, limit, summaries, unit).length : 0;
   return say(
-    standing(situation),
+    situation.over > 0
+      ? standing(situation)
+      : `Your log shows ${quantity(situation.used, situation)} today, which isn’t over your limit of ${figure(limit, situation)}.`,
     overRule(situation),
-    count > 0 && `So far that has happened on ${formatCount(count, "day")}.`,
+    count > 0 && `So far ${formatCount(count, "day has", "days have")} gone over.`,
   );
 }
 
@@ -114,5 +116,5 @@ export function pace(situation) {
 }
 
 export function score({ timeline: { plan } }) {
-  return `Your dependence score is ${plan.nicScore} out of 100, in the ${bandOf(plan.nicScore)} band. It comes from your questionnaire answers and only helps to size your steps. It isn't a diagnosis.`;
+  return `Your dependence score is ${plan.nicScore} out of 100, in the ${bandOf(plan.nicScore)} band. It comes from your questionnaire answers and only helps to size your steps. It isn’t a diagnosis.`;
 }
