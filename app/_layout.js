@@ -30,6 +30,7 @@ function Routes() {
       </Stack.Protected>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="paywall" />
+        <Stack.Screen name="setting/[name]" />
         <Stack.Screen name="step/[index]" options={SHEET} />
       </Stack.Protected>
       <Stack.Protected guard={unlocked}>
@@ -37,6 +38,7 @@ function Routes() {
         <Stack.Screen name="pick-day" options={SHEET} />
         <Stack.Screen name="entry" options={SHEET} />
       </Stack.Protected>
+      <Stack.Screen name="about/[text]" />
     </Stack>
   );
 }

@@ -1,5 +1,19 @@
+import { AboutGroup, AlertsGroup, DataGroup, PlanGroup, SubscriptionGroup } from "../../components/settings";
+import { StorageNotice } from "../../components/shell";
 import { Page } from "../../components/ui";
+import { useSettings } from "../../hooks/useSettings";
 
 export default function SettingsScreen() {
-  return <Page inTabs title="Settings" />;
+  const settings = useSettings();
+  if (!settings) return null;
+  return (
+    <Page inTabs title="Settings" testID="settings">
+      <StorageNotice />
+      <PlanGroup settings={settings} />
+      <AlertsGroup settings={settings} />
+      <SubscriptionGroup />
+      <DataGroup />
+      <AboutGroup />
+    </Page>
+  );
 }

@@ -1,17 +1,14 @@
 import { useController } from "react-hook-form";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { UNITS } from "../../constants/products";
 import { leaveScreen } from "../../hooks/navigation";
 import { useEntryForm } from "../../hooks/useEntry";
 import { space } from "../../src/design";
 import { addDays } from "../../utils/time/days";
 import { DayStepper } from "../dayLog";
-import { Field } from "../forms";
+import { Field, TimeField } from "../forms";
 import { Sheet } from "../sheet";
 import { Button, Confirm, ErrorText } from "../ui";
-
-// Android's number pads have no colon or letters for "pm".
-const TIME_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "default";
 
 function DayField({ control, today }) {
   const { field, fieldState } = useController({ control, name: "day" });
@@ -57,16 +54,11 @@ export function EntrySheet({ today, day, log }) {
     >
       <DayField control={form.control} today={today} />
       <View style={styles.row}>
-        <Field
+        <TimeField
           control={form.control}
           name="time"
           testID="time-input"
-          label="Time"
           hint="8:00 or 8 pm"
-          keyboardType={TIME_KEYBOARD}
-          autoCapitalize="none"
-          autoCorrect={false}
-          selectTextOnFocus
           onSubmitEditing={save}
           style={styles.grow}
         />

@@ -7,7 +7,7 @@ import { Text } from "./Text";
 import { Touch } from "./Touch";
 
 /** Rows in one card, divided by hairlines, under a heading in small capitals. */
-export function Group({ title, children, testID }) {
+export function Group({ title, footer, children, testID }) {
   const styles = useStyles();
   return (
     <View style={styles.group} testID={testID}>
@@ -24,6 +24,7 @@ export function Group({ title, children, testID }) {
           </Fragment>
         ))}
       </View>
+      {footer}
     </View>
   );
 }

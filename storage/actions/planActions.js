@@ -19,7 +19,7 @@ import { saveRecords } from "./saveRecords";
 
 export const PROFILE_DEFAULTS = { alertLeadMin: 30, debriefTime: "21:00" };
 
-function profileWith(state, answers) {
+export function profileWith(state, answers) {
   const base = selectProfile(state) ?? {
     type: "Profile",
     id: newId(),
