@@ -1,3 +1,1 @@
-export function TodayGuidance() {
-  return null;
-}
+export { TodayGuidance } from "./TodayGuidance";

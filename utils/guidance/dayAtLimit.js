@@ -84,9 +84,10 @@ const quartersOf = ({ slots, opensAt, slotMin }) =>
     return { from, to, until: formatClock(to) };
   });
 
-/** Everything in "Your day at this limit". With a `packNotice` there is nothing else. */
+/** Everything in "Your day at this limit". With a `packNotice` there are only the hours that it was judged on. */
 export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pattern, timetable) {
-  if (timetable.pastPack) return { packNotice: fill(PACK_NOTICES[timetable.pastPack], situation.words) };
+  const hours = { active: pattern.active, night: isNightSchedule(pattern.active), source: sourceInWords(pattern) };
+  if (timetable.pastPack) return { ...hours, packNotice: fill(PACK_NOTICES[timetable.pastPack], situation.words) };
   const { unit } = plan;
   const metered = isMetered(unit);
   const bite = step.index > 0 ? biteOf(pattern, timetable, profile) : null;
@@ -102,14 +103,13 @@ export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pat
   const notes = [
     unit === "puff" && step.dailyLimit > 0 && sessionsInWords(plan, step.dailyLimit),
     biteInWords(pattern, bite, step, unit),
-    isNightSchedule(pattern.active) &&
+    hours.night &&
       step.dailyLimit > 0 &&
       "This is a night schedule. The count still turns over at midnight, so one night falls on two days.",
   ];
   return {
     packNotice: null,
-    active: pattern.active,
-    night: isNightSchedule(pattern.active),
+    ...hours,
     usual: pattern.usual,
     planned,
     riskyHours: profile.riskyHours,
@@ -119,7 +119,6 @@ export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pat
     quarters: metered && timetable.slots <= MOST_QUARTERS_DRAWN ? quartersOf(timetable) : [],
     rules: (rules || []).filter(Boolean),
     notes: notes.filter(Boolean),
-    source: sourceInWords(pattern),
     inWords: pictureInWords(pattern, planned, profile.riskyHours, unit),
   };
 }

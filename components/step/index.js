@@ -1,0 +1,1 @@
+export { StepSheet } from "./StepSheet";

@@ -1,0 +1,22 @@
+import { useMemo } from "react";
+import { useSelector } from "react-redux";
+import { selectNow, selectProfile, selectRecords, selectSummaries, selectTimeline } from "../storage/selectors";
+import { dailyTip } from "../utils/guidance/dailyTip";
+import { ifThenAt } from "../utils/guidance/ifThen";
+import { nextStepPreview, willExtend } from "../utils/guidance/nextStep";
+import { clockMinutesAt } from "../utils/time/days";
+
+/** Selects only the hour and a flag from what changes often, so a tap on Log redraws none of these cards. */
+export function useTodayGuidance() {
+  const timeline = useSelector(selectTimeline);
+  const profile = useSelector(selectProfile);
+  const records = useSelector(selectRecords);
+  const hour = useSelector((state) => Math.floor(clockMinutesAt(selectNow(state)) / 60));
+  const preview = useMemo(() => nextStepPreview(timeline, records), [timeline, records]);
+  const delayed = useSelector((state) => preview !== null && willExtend(timeline, selectSummaries(state)));
+  return {
+    tip: dailyTip(timeline),
+    ifThen: ifThenAt({ timeline, profile, records, hour }),
+    nextStep: preview && (delayed ? { ...preview, timing: "After one more round" } : preview),
+  };
+}
