@@ -1,10 +1,4 @@
 import { getRandomValues } from "expo-crypto";
+import { timeOrderedId } from "../utils/records/ids";
 
-/** A version 4 UUID. Browsers withhold `randomUUID` from a page served over plain HTTP on a home network. */
-export function newId() {
-  const bytes = getRandomValues(new Uint8Array(16));
-  bytes[6] = (bytes[6] % 16) + 0x40;
-  bytes[8] = (bytes[8] % 64) + 0x80;
-  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
-  return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
-}
+export const newId = () => timeOrderedId(Date.now(), getRandomValues(new Uint8Array(16)));
