@@ -15,7 +15,7 @@ export default function PaywallScreen() {
       subtitle={
         lapsed
           ? "Your subscription has ended. Your plan and logs are all kept."
-          : `Everything you need to reach zero on ${formatDay(quitDate, "long")}.`
+          : `Support at each step, down to zero on ${formatDay(quitDate, "long")}.`
       }
       footer={
         <>

@@ -1,4 +1,5 @@
 import { QUESTIONS, QuestionProgress } from "../components/questionnaire";
+import { StorageNotice } from "../components/shell";
 import { Button, Page, PageBar } from "../components/ui";
 import { useQuestionnaire } from "../hooks/useQuestionnaire";
 
@@ -19,6 +20,7 @@ export default function QuestionnaireScreen() {
         <Button testID="question-next" label={page === QUESTIONS.length - 1 ? "See my plan" : "Next"} onPress={next} />
       }
     >
+      <StorageNotice />
       <Answer form={form} onSubmit={next} />
     </Page>
   );

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { StorageNotice } from "../components/shell";
 import { Button, Page, PageTitle, Text } from "../components/ui";
 import { Descent } from "../components/welcome";
 import { DISCLAIMER } from "../content/disclaimer";
@@ -9,6 +10,7 @@ export default function WelcomeScreen() {
       <Text variant="capitals" tone="faint">
         Nicotine Quit Planner
       </Text>
+      <StorageNotice />
       <Descent />
       <PageTitle
         title="Step down to zero"

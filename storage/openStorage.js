@@ -4,9 +4,10 @@ import { transact } from "./device/keyValue";
 import { SET_ASIDE_PREFIX } from "./device/setAside";
 import { openTabLink } from "./device/tabLink";
 import { createDiary } from "./diary/diary";
+import { selectProfile } from "./selectors";
 import { SLICE_PREFIX, SLICE_VERSION, openSliceStorage } from "./sliceStorage";
 import { clockSlice } from "./slices/clockSlice";
-import { dataSetAside, deviceSlice } from "./slices/deviceSlice";
+import { dataSetAside, deviceSlice, onboardingFinished } from "./slices/deviceSlice";
 import { diaryCleared, diarySlice, writeStatusChanged } from "./slices/diarySlice";
 import { everythingErased } from "./slices/erase";
 import { recordsSlice } from "./slices/recordsSlice";
@@ -62,7 +63,10 @@ export async function openStorage() {
 
   let persistor;
   await new Promise((loaded) => (persistor = persistStore(store, null, loaded)));
-  if (slices.damaged) store.dispatch(dataSetAside());
+  if (slices.damaged) {
+    store.dispatch(dataSetAside());
+    if (selectProfile(store.getState())) store.dispatch(onboardingFinished());
+  }
   tabs.listen(({ action, days }) => (action ? store.dispatch({ ...action, relayed: true }) : diary.read(days)));
 
   let heldDay = store.getState().clock.today;

@@ -63,7 +63,10 @@ export async function openApp({ at = `${START}T12:00`, records, url = "/", swap 
 export async function closeApp() {
   await cleanupAsync();
   services = null;
+  // Clearing the timers also winds the fake clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
 }
 
 export async function restartApp({ at, url = "/" } = {}) {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo } from "react";
+import { memo, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
@@ -7,7 +7,7 @@ import { formatQuantity } from "../../utils/format/amounts";
 import { formatClock, formatDuration } from "../../utils/format/dates";
 import { clockMinutesOf } from "../../utils/logs/summary";
 import { MINUTE_MS } from "../../utils/time/days";
-import { Glyph, Text, Touch, useColumn } from "../ui";
+import { Button, Glyph, Text, Touch, useColumn } from "../ui";
 
 const Entry = memo(function Entry({ log, gap, first, last }) {
   const styles = useStyles();
@@ -42,33 +42,52 @@ const Entry = memo(function Entry({ log, gap, first, last }) {
   );
 });
 
+const SCREENFUL = 12;
+
 /** The day's timeline. Only the rows near the screen are drawn, so 2,000 entries scroll like 20. */
 export function EntryList({ logs, header }) {
   const styles = useStyles();
   const column = useColumn();
-  const empty = logs && (
-    <Text tone="muted" centered style={styles.empty}>
-      Nothing is logged on this day. If one slipped past, use “Add missed”.
-    </Text>
-  );
+  const [latestFirst, setLatestFirst] = useState(false);
+  const rows = useMemo(() => (latestFirst ? logs && [...logs].reverse() : logs), [logs, latestFirst]);
+
+  function renderEntry({ item, index }) {
+    const before = rows[latestFirst ? index + 1 : index - 1];
+    const gap = before ? Date.parse(item.at) - Date.parse(before.at) : 0;
+    return <Entry log={item} gap={gap} first={index === 0} last={index === rows.length - 1} />;
+  }
+
   return (
     <FlatList
       testID="entry-list"
-      data={logs}
+      data={rows}
       keyExtractor={(log) => log.id}
-      renderItem={({ item, index }) => (
-        <Entry
-          log={item}
-          gap={index && Date.parse(item.at) - Date.parse(logs[index - 1].at)}
-          first={index === 0}
-          last={index === logs.length - 1}
-        />
-      )}
-      initialNumToRender={12}
+      renderItem={renderEntry}
+      initialNumToRender={SCREENFUL}
       windowSize={7}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {logs?.length > SCREENFUL ? (
+            <Button
+              small
+              kind="quiet"
+              testID="entry-order"
+              label={latestFirst ? "Show earliest first" : "Show latest first"}
+              onPress={() => setLatestFirst(!latestFirst)}
+              style={styles.order}
+            />
+          ) : null}
+        </>
+      }
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={
+        logs && (
+          <Text tone="muted" centered style={styles.empty}>
+            Nothing is logged on this day. If one slipped past, use “Add missed”.
+          </Text>
+        )
+      }
       contentContainerStyle={column}
     />
   );
@@ -76,6 +95,7 @@ export function EntryList({ logs, header }) {
 
 const useStyles = themed((colors) => ({
   header: { gap: space.md, paddingVertical: space.sm },
+  order: { alignSelf: "flex-end", marginVertical: -space.sm, marginRight: -space.md },
   entry: { flexDirection: "row", alignItems: "center", gap: space.md, minHeight: 56, paddingHorizontal: space.xs },
   rail: { alignSelf: "stretch", alignItems: "center" },
   line: { flex: 1, width: 2, backgroundColor: colors.hairline },

@@ -37,7 +37,7 @@ export const QUESTIONS = [
     Answer: ({ form }) => <Choices control={form.control} name="wakeToFirstMin" label="First use" options={WAKING} />,
   },
   {
-    title: "Do you use it when you are ill?",
+    title: "Do you use it when ill?",
     subtitle: "Think of a day spent mostly in bed.",
     fields: ["usesWhenIll"],
     Answer: ({ form }) => <Choices control={form.control} name="usesWhenIll" label="Use when ill" options={WHEN_ILL} />,

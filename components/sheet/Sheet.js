@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themed } from "../../context/theme";
 import { corner, motion, space } from "../../src/design";
+import { SaveFailing } from "../shell";
 import { GlyphButton, Text, useColumn } from "../ui";
 import { SheetHost } from "./SheetHost";
 
@@ -64,7 +65,10 @@ export function Sheet({ title, actions, onClose, guarded, height, footer, scroll
               <GlyphButton glyph="close" label="Close" onPress={onClose} testID="sheet-close" style={styles.close} />
             </View>
             <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-              <View style={[column, styles.content]}>{children}</View>
+              <View style={[column, styles.content]}>
+                <SaveFailing />
+                {children}
+              </View>
             </BottomSheetScrollView>
             {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
           </View>

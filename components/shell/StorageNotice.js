@@ -4,33 +4,38 @@ import { selectSaveFailing } from "../../storage/selectors";
 import { setAsideAcknowledged } from "../../storage/slices/deviceSlice";
 import { Button, Notice } from "../ui";
 
-/** Says when a write is failing, or when stored data had to be set aside. */
-export function StorageNotice() {
+export function SaveFailing() {
   const { flush } = useServices();
-  const dispatch = useDispatch();
-  const failing = useSelector(selectSaveFailing);
-  const setAside = useSelector((state) => state.device.setAside);
-  if (failing) {
-    return (
-      <Notice
-        tone="ochre"
-        role="alert"
-        testID="save-failing"
-        title="Not saved yet"
-        text="This device may be out of space. Free some up and keep the app open: it keeps trying."
-      >
-        <Button small kind="plain" label="Try now" onPress={flush} />
-      </Notice>
-    );
-  }
-  return setAside ? (
+  return useSelector(selectSaveFailing) ? (
     <Notice
       tone="ochre"
-      testID="set-aside"
-      title="Some stored data could not be read"
-      text="It has been set aside, not deleted. Everything else is here."
+      role="alert"
+      testID="save-failing"
+      title="Not saved yet"
+      text="This device may be out of space. Free some up and keep the app open: it keeps trying."
     >
-      <Button small kind="plain" label="OK" onPress={() => dispatch(setAsideAcknowledged())} />
+      <Button small kind="plain" label="Try now" onPress={flush} />
     </Notice>
   ) : null;
+}
+
+/** Says when a write is failing, and when stored data had to be set aside. */
+export function StorageNotice() {
+  const dispatch = useDispatch();
+  const setAside = useSelector((state) => state.device.setAside);
+  return (
+    <>
+      <SaveFailing />
+      {setAside ? (
+        <Notice
+          tone="ochre"
+          testID="set-aside"
+          title="Some stored data could not be read"
+          text="It has been set aside, not deleted. Everything else is here."
+        >
+          <Button small kind="plain" label="OK" onPress={() => dispatch(setAsideAcknowledged())} />
+        </Notice>
+      ) : null}
+    </>
+  );
 }

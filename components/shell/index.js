@@ -1,6 +1,6 @@
 export { Launch } from "./Launch";
 export { Locked } from "./Locked";
-export { StorageNotice } from "./StorageNotice";
+export { SaveFailing, StorageNotice } from "./StorageNotice";
 export { TABS, TabBar } from "./TabBar";
 export { Theme } from "./Theme";
 export { Trouble } from "./Trouble";

@@ -9,7 +9,7 @@ import { StepRow } from "./StepRow";
 export function StepList({ timeline: { plan, steps, current }, locked, onOpen }) {
   const scroll = useRef(null);
   const [rowHeight, setRowHeight] = useState(80);
-  const offset = Math.max(0, current.index - 0.6) * rowHeight;
+  const offset = Math.max(0, current.index - 1) * rowHeight;
   function showCurrent() {
     scroll.current?.scrollTo({ y: offset, animated: false });
   }

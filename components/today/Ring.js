@@ -47,7 +47,7 @@ export function Ring({ today, limit, unit }) {
   );
   const tone = over ? "ochre" : limit === 0 ? "sage" : "ink";
   return (
-    <View style={styles.block}>
+    <View style={[styles.block, size > 200 && styles.roomy]}>
       <View
         accessible
         role="img"
@@ -85,6 +85,7 @@ export function Ring({ today, limit, unit }) {
 
 const styles = StyleSheet.create({
   block: { alignItems: "center", gap: space.sm },
+  roomy: { gap: space.md, marginTop: space.sm, marginBottom: space.xs },
   ring: { alignItems: "center", justifyContent: "center" },
   arc: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

@@ -5,6 +5,7 @@ import { verdictsAfterChange } from "../../utils/plan/verdicts";
 import { stampEdit } from "../../utils/records/stamps";
 import { newId } from "../newId";
 import {
+  selectNow,
   selectPlanDay,
   selectRecords,
   selectSummaries,
@@ -29,7 +30,7 @@ const storeLog =
   (dispatch, getState, { diary }) => {
     const refused = refusal(getState(), previous?.day !== log.day && log.day);
     if (refused) return { refused };
-    const now = Date.now();
+    const now = selectNow(getState());
     const stamped = stampEdit(log, previous, now);
     diary.edit([stamped]);
 
@@ -51,7 +52,9 @@ export const logUse =
     dispatch(readTheClock());
     const plan = selectTimeline(getState())?.plan;
     if (!plan) return { refused: LOCKED };
-    return dispatch(storeLog(newLog({ id: newId(), plan, quantity, source: "tap", when: placeInTime(Date.now()) })));
+    return dispatch(
+      storeLog(newLog({ id: newId(), plan, quantity, source: "tap", when: placeInTime(selectNow(getState())) })),
+    );
   };
 
 /** Ended windows are judged first, on the logs as they were, and the edit starts from the log's latest copy. */
