@@ -31,7 +31,8 @@ export function DayPicture({ day: { active, usual, planned, riskyHours, inWords 
   });
   const highest = Math.max(...usual, ...planned);
   const counted = UNITS[unit].grain === 1;
-  const top = counted ? Math.ceil(highest) : highest * 1.15;
+  const roundTo = highest > 10 ? 10 : 1;
+  const top = counted ? Math.ceil(highest / roundTo) * roundTo : highest * 1.15;
   const heightOf = (amount) => ({ height: (PLOT_HEIGHT * amount) / top });
   return (
     <View
@@ -41,9 +42,18 @@ export function DayPicture({ day: { active, usual, planned, riskyHours, inWords 
       testID="day-picture"
       style={styles.picture}
     >
-      <Text variant="caption" tone="faint">
-        {counted ? `${top} ${UNITS[unit][top === 1 ? "one" : "many"]} an hour` : "Pace through the day"}
-      </Text>
+      <View style={styles.scale}>
+        <Text variant="label" tone="muted">
+          {counted
+            ? `${UNITS[unit].many.replace(/^./, (initial) => initial.toUpperCase())} in each hour`
+            : "Your pace through the day"}
+        </Text>
+        {counted ? (
+          <Text variant="caption" tone="faint">
+            {top}
+          </Text>
+        ) : null}
+      </View>
       <View style={styles.plot}>
         {hours.map((hour) => (
           <View key={hour} style={[styles.hour, riskyHours.includes(hour) && styles.risky]}>
@@ -84,9 +94,11 @@ export function DayPicture({ day: { active, usual, planned, riskyHours, inWords 
 }
 
 const useStyles = themed((colors) => {
-  const usual = { backgroundColor: colors.hairline, borderTopWidth: 1.5, borderColor: colors.outline };
+  // See-through, so that the wash of a risky hour shows behind it.
+  const usual = { backgroundColor: `${colors.outline}40`, borderTopWidth: 1.5, borderColor: colors.outline };
   return {
     picture: { gap: 2 },
+    scale: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between", marginBottom: 2 },
     plot: { flexDirection: "row", height: PLOT_HEIGHT + 1, borderTopWidth: 1, borderColor: colors.hairline },
     hour: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
     risky: { backgroundColor: colors.ochreWash },

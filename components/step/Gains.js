@@ -16,7 +16,7 @@ function Gain({ label, gain: { avoided, money }, unit, testID }) {
           {kept.join(" + ")} kept
         </Text>
       ) : null}
-      <Text variant="strong">{formatQuantity(avoided, unit)} avoided</Text>
+      <Text variant={kept.length > 0 ? "label" : "strong"}>{formatQuantity(avoided, unit)} avoided</Text>
     </Card>
   );
 }

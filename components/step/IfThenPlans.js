@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
@@ -6,59 +6,64 @@ import { Field } from "../forms";
 import { Button, Card, Glyph, Text, Touch } from "../ui";
 import { Section } from "./Section";
 
-function Suggestions({ plan, editor }) {
+function Suggestions({ plan, onChoose }) {
   const styles = useStyles();
-  return (
-    <>
-      {plan.suggestions.map((text, place) => (
-        <Touch
-          key={text}
-          accessibilityHint="Makes this your plan"
-          testID={`suggestion-${plan.key}-${place}`}
-          onPress={() => editor.choose(plan, text)}
-          style={styles.suggestion}
-        >
-          <Text style={styles.grow}>{text}</Text>
-          <Glyph name="plus" size={18} tone="muted" />
-        </Touch>
-      ))}
-      <Button small kind="plain" label="Write my own" testID={`write-${plan.key}`} onPress={() => editor.edit(plan)} />
-    </>
-  );
+  return plan.suggestions
+    .filter((text) => text !== plan.text)
+    .map((text, place) => (
+      <Touch
+        key={text}
+        accessibilityHint="Makes this your plan"
+        testID={`suggestion-${plan.key}-${place}`}
+        onPress={() => onChoose(text)}
+        style={styles.suggestion}
+      >
+        <Text style={styles.grow}>{text}</Text>
+        <Glyph name="plus" size={18} tone="muted" />
+      </Touch>
+    ));
 }
 
-function Chosen({ plan, editor, readOnly }) {
+function Choosing({ plan, editor, readOnly }) {
   const styles = useStyles();
+  const [browsing, setBrowsing] = useState(false);
+  function choose(text) {
+    setBrowsing(false);
+    editor.choose(plan, text);
+  }
+  const button = { small: true, kind: "plain", style: styles.button };
   return (
     <>
-      <Text variant="section" aria-live="polite" testID={`plan-${plan.key}`}>
-        {plan.text}
-      </Text>
+      {plan.text ? (
+        <Text variant="section" testID={`plan-${plan.key}`}>
+          {plan.text}
+        </Text>
+      ) : null}
+      {browsing || !plan.text ? <Suggestions plan={plan} onChoose={choose} /> : null}
       {readOnly ? null : (
         <View style={styles.buttons}>
           <Button
-            small
-            kind="plain"
-            label="Edit"
+            {...button}
+            label={plan.text ? "Edit" : "Write my own"}
             testID={`write-${plan.key}`}
             onPress={() => editor.edit(plan)}
-            style={styles.grow}
           />
-          <Button
-            small
-            kind="plain"
-            label="Remove"
-            testID={`remove-${plan.key}`}
-            onPress={() => editor.choose(plan, "")}
-            style={styles.grow}
-          />
+          {plan.text ? (
+            <Button
+              {...button}
+              label={browsing ? "Keep mine" : "Other ideas"}
+              aria-expanded={browsing}
+              testID={`ideas-${plan.key}`}
+              onPress={() => setBrowsing(!browsing)}
+            />
+          ) : null}
         </View>
       )}
     </>
   );
 }
 
-function Writing({ editor, onFocus }) {
+function Writing({ plan, editor, onFocus }) {
   const styles = useStyles();
   return (
     <>
@@ -67,14 +72,22 @@ function Writing({ editor, onFocus }) {
         name="text"
         label="What you will do"
         placeholder="I’ll…"
+        hint={plan.text && "Save it empty to remove the plan."}
         testID="if-then-input"
         multiline
         autoFocus
         onFocus={onFocus}
       />
       <View style={styles.buttons}>
-        <Button small kind="plain" label="Cancel" testID="if-then-cancel" onPress={editor.cancel} style={styles.grow} />
-        <Button small label="Save" testID="if-then-save" onPress={editor.save} style={styles.grow} />
+        <Button
+          small
+          kind="plain"
+          label="Cancel"
+          testID="if-then-cancel"
+          onPress={editor.cancel}
+          style={styles.button}
+        />
+        <Button small label="Save" testID="if-then-save" onPress={editor.save} style={styles.button} />
       </View>
     </>
   );
@@ -84,7 +97,6 @@ function Plan({ plan, editor, readOnly, onReveal }) {
   const styles = useStyles();
   const card = useRef(null);
   const writing = editor.editingKey === plan.key;
-  const Resting = plan.text ? Chosen : Suggestions;
   return (
     <Card
       ref={card}
@@ -98,9 +110,9 @@ function Plan({ plan, editor, readOnly, onReveal }) {
       </Text>
       {/* Moving the card to the top keeps the text box clear of the keyboard. */}
       {writing ? (
-        <Writing editor={editor} onFocus={() => onReveal(card)} />
+        <Writing plan={plan} editor={editor} onFocus={() => onReveal(card)} />
       ) : (
-        <Resting plan={plan} editor={editor} readOnly={readOnly} />
+        <Choosing plan={plan} editor={editor} readOnly={readOnly} />
       )}
     </Card>
   );
@@ -134,6 +146,7 @@ const useStyles = themed((colors) => ({
     borderRadius: corner.control,
     backgroundColor: colors.inset,
   },
-  buttons: { flexDirection: "row", gap: space.sm, marginTop: space.xs },
+  button: { flexGrow: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, marginTop: space.xs },
   grow: { flex: 1 },
 }));

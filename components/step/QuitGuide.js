@@ -5,10 +5,10 @@ import { Card, Text } from "../ui";
 import { Section } from "./Section";
 import { Tag } from "./Tag";
 
-export function QuitGuide({ parts }) {
+export function QuitGuide({ ref, parts }) {
   const styles = useStyles();
   return (
-    <Section title="Quit-day guide" testID="quit-guide">
+    <Section ref={ref} title="Quit-day guide" testID="quit-guide">
       {parts.map(({ key, title, now, lines }) => (
         <Card key={key} tone={now ? "sage" : undefined} style={styles.part}>
           <View style={styles.heading}>

@@ -27,8 +27,8 @@ function Outcome({ status }) {
 /** One round's days as bars against the limit's line. */
 export function RoundChart({ label, days, limit, unit }) {
   const styles = useStyles();
-  const top = Math.max(limit, ...days.map(({ used }) => used)) || 1;
-  const heightOf = (amount) => (PLOT_HEIGHT * amount) / top;
+  const top = Math.max(limit, ...days.map(({ used }) => used));
+  const heightOf = (amount) => amount && (PLOT_HEIGHT * amount) / top;
   return (
     <View style={styles.chart}>
       <View style={styles.heading}>
@@ -51,7 +51,7 @@ export function RoundChart({ label, days, limit, unit }) {
             aria-label={`${formatDay(day, "long")}: ${spoken(formatQuantity(used, unit))[status]}`}
             style={styles.day}
           >
-            <View style={styles.plot}>
+            <View style={[styles.plot, { height: heightOf(top) }]}>
               <View style={[styles.bar, styles[status], { height: heightOf(used) }]} />
               <View style={[styles.limit, { bottom: heightOf(limit) }]} />
             </View>
@@ -80,7 +80,7 @@ const useStyles = themed((colors) => ({
     alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "flex-end",
-    height: PLOT_HEIGHT,
+    minHeight: space.xs,
     marginBottom: space.xs,
   },
   bar: { width: "50%", maxWidth: 28, minHeight: 3, borderRadius: 3, backgroundColor: colors.hairline },

@@ -22,6 +22,7 @@ export function StepSheet() {
   const lessMotion = useLessMotion();
   const scroller = useRef(null);
   const content = useRef(null);
+  const guide = useRef(null);
   const day = useRef(null);
   const preparation = useRef(null);
   const progress = useRef(null);
@@ -40,7 +41,7 @@ export function StepSheet() {
   const howItGoes = detail.progress && <Progress ref={progress} step={step} unit={unit} {...detail.progress} />;
   const ticked = detail.checklist.filter(({ done }) => done).length;
   const shortcuts = [
-    { label: "Your day", part: day },
+    detail.quitGuide ? { label: "Guide", part: guide } : { label: "Your day", part: day },
     { label: `Prepare ${ticked}/${detail.checklist.length}`, part: preparation },
     ...(howItGoes && !behind ? [{ label: "So far", part: progress }] : []),
   ];
@@ -78,7 +79,7 @@ export function StepSheet() {
         </View>
         {behind ? howItGoes : null}
         <Coming behind={behind} title={detail.title} briefing={detail.briefing} notices={detail.notices} />
-        {detail.quitGuide ? <QuitGuide parts={detail.quitGuide} /> : null}
+        {detail.quitGuide ? <QuitGuide ref={guide} parts={detail.quitGuide} /> : null}
         <YourDay
           ref={day}
           day={detail.day}
@@ -95,7 +96,7 @@ export function StepSheet() {
           caution={detail.caution}
           onToggle={toggle}
         />
-        <IfThenPlans plans={detail.ifThen} readOnly={behind} editor={editor} onReveal={reveal} />
+        <IfThenPlans key={step.index} plans={detail.ifThen} readOnly={behind} editor={editor} onReveal={reveal} />
         <Gains unit={unit} {...detail.gains} />
         {behind ? null : howItGoes}
         <Text variant="caption" tone="faint">

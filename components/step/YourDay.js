@@ -21,7 +21,6 @@ function Rules({ rules }) {
 }
 
 export function YourDay({ ref, day, basis, limit, unit, onHours }) {
-  const estimated = basis === "answers";
   return (
     <Section ref={ref} title={limit === 0 ? "Your day at zero" : "Your day at this limit"} testID="your-day">
       {day.packNotice ? (
@@ -29,8 +28,8 @@ export function YourDay({ ref, day, basis, limit, unit, onHours }) {
       ) : null}
       {day.rules?.length > 0 ? <Rules rules={day.rules} /> : null}
       <Card style={styles.picture}>
-        {day.packNotice ? null : <DayPicture day={day} estimated={estimated} unit={unit} />}
-        {estimated ? <WakingHours active={day.active} onChange={onHours} /> : null}
+        {day.packNotice ? null : <DayPicture day={day} estimated={basis === "answers"} unit={unit} />}
+        {day.adjustable ? <WakingHours active={day.active} onChange={onHours} /> : null}
         <Text variant="caption" tone="faint" testID="day-source">
           {day.source}
         </Text>

@@ -6,7 +6,7 @@ export const QUIT_GUIDE = [
     days: [-1, -1],
     lines: [
       ["", "Keep to your limit. A last binge only makes the drop steeper."],
-      ["!medicine", "Before bed, get everything out of your home. An emergency supply makes emergencies."],
+      ["!medicine", "Before bed, get the last of it out of your home. An emergency supply makes emergencies."],
       ["medicine", "Before bed, move the {many} out of reach and put plain ones in their place."],
       ["", "Tell your people that it is tomorrow, and read your reasons once more."],
     ],
@@ -30,7 +30,7 @@ export const QUIT_GUIDE = [
     lines: [
       [
         "",
-        "Cravings start to thin out, but the first eight days are when most people go back. Keep your if-then plans going.",
+        "Cravings start to thin out, but the first eight days are when going back is likeliest. Keep your if-then plans going.",
       ],
       ["cigarette", "Keep coffee and cola to about half. Without smoke, caffeine can leave you jittery."],
       ["vape", "Say no to a puff of a friend’s. It is the same nicotine."],

@@ -57,11 +57,12 @@ function biteInWords({ basis, usual }, bite, step, unit) {
   return `${lead} ${when}, when you usually have ${roughly(totalIn(bite, usual), unit)}.`;
 }
 
-function sourceInWords({ basis, loggedDays, active }) {
-  const hours = formatBlock(active).replace("All day", "all hours");
-  if (basis === "logs") return `From your logs on ${loggedDays} days of the last two weeks. Active hours: ${hours}.`;
-  const known = active.corrected ? "the waking hours that you set" : "assumed waking hours";
-  return `From your answers and ${known}: ${hours}. Your logs take over once you have ${DAYS_FOR_A_PATTERN} recent days.`;
+function sourceInWords({ basis, hoursFrom, active }) {
+  const hours = formatBlock(active).replace("All day", "all day");
+  const stated = `${active.corrected ? "the waking hours that you set" : "assumed waking hours"}: ${hours}.`;
+  if (basis === "answers")
+    return `From your answers and ${stated} Your logs take over once you have ${DAYS_FOR_A_PATTERN} recent days.`;
+  return `From your logs of the last two weeks${hoursFrom === "stated" ? `, and ${stated}` : `. Active hours: ${hours}.`}`;
 }
 
 /** The picture in words, four hours at a time. */
@@ -86,7 +87,12 @@ const quartersOf = ({ slots, opensAt, slotMin }) =>
 
 /** Everything in "Your day at this limit". With a `packNotice` there are only the hours that it was judged on. */
 export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pattern, timetable) {
-  const hours = { active: pattern.active, night: isNightSchedule(pattern.active), source: sourceInWords(pattern) };
+  const hours = {
+    active: pattern.active,
+    adjustable: pattern.hoursFrom === "stated",
+    night: isNightSchedule(pattern.active),
+    source: sourceInWords(pattern),
+  };
   if (timetable.pastPack) return { ...hours, packNotice: fill(PACK_NOTICES[timetable.pastPack], situation.words) };
   const { unit } = plan;
   const metered = isMetered(unit);
@@ -102,7 +108,7 @@ export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pat
   ];
   const notes = [
     unit === "puff" && step.dailyLimit > 0 && sessionsInWords(plan, step.dailyLimit),
-    biteInWords(pattern, bite, step, unit),
+    step.state !== "done" && biteInWords(pattern, bite, step, unit),
     hours.night &&
       step.dailyLimit > 0 &&
       "This is a night schedule. The count still turns over at midnight, so one night falls on two days.",

@@ -41,7 +41,9 @@ function outlookOf(timeline, step, days) {
   const text = `If ${more} ${moreToExtend === 1 ? "goes" : "go"} over, this step gains ${step.stepDays} days. That would move ${dates}.${after}`;
   return outlook(
     "open",
-    over > 0 ? `${formatCount(over, "day")} over, and no dates have moved` : "No days over so far",
+    over > 0
+      ? `${formatCount(over, "day")} over, and no dates have moved`
+      : `No days over ${step.extensions > 0 ? "in this round" : "so far"}`,
     text,
   );
 }

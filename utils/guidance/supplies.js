@@ -20,10 +20,10 @@ export function suppliesFor({ plan, day }, step, situation) {
   const begun = day > step.startDate;
   const days = daysBetween(begun ? day : step.startDate, step.endDate) + 1;
   const amount = days * step.dailyLimit;
-  const span = days === 1 ? "today" : `${begun ? "the last " : ""}${days} days`;
+  const span = days === 1 ? "today" : begun ? `the ${days} days left` : `${days} days`;
   return {
     amount,
-    headline: `At most ${formatQuantity(amount, plan.unit)} for ${span}`,
+    headline: `You need at most ${formatQuantity(amount, plan.unit)} for ${span}`,
     text: inShopTerms(amount, plan.unit) + note,
   };
 }

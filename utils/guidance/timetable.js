@@ -28,9 +28,9 @@ export function waitAfterWaking(steps, index, profile) {
   return profile.wakeToFirstMin + 5 * Math.round((shareCut * MOST_EXTRA_WAIT_MIN) / 5);
 }
 
-function minutesHeldBack({ basis, active }, waitMin, profile) {
+function minutesHeldBack({ hoursFrom, active }, waitMin, profile) {
   // Logged hours begin at the first use, so the user's own wait is already behind them.
-  if (basis === "logs") return Math.min(waitMin - profile.wakeToFirstMin, (active.length * 60) / 4);
+  if (hoursFrom === "logs") return Math.min(waitMin - profile.wakeToFirstMin, (active.length * 60) / 4);
   return Math.min(waitMin, (active.length * 60) / 2);
 }
 

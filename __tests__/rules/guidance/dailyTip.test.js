@@ -63,3 +63,16 @@ test("the tip follows the day of the step, the place in the plan and the product
   expect(ordinaryDays.filter((tip) => PRODUCT_TIPS.cigarette.includes(tip))).toHaveLength(1);
   expect([10, 11].map((day) => tipOn(day, { productType: "gum" }))).not.toEqual(ordinaryDays);
 });
+
+test("what Today imports does not load the sheet's texts", () => {
+  const loaded = jest.fn(() => ({}));
+  jest.isolateModules(() => {
+    for (const texts of ["themes/middle", "actions/personal", "expectations", "moments", "changes"]) {
+      jest.doMock(`../../../content/guidance/${texts}.js`, loaded);
+    }
+    for (const rule of ["dailyTip", "ifThen", "nextStep"]) jest.requireActual(`../../../utils/guidance/${rule}.js`);
+    expect(loaded).not.toHaveBeenCalled();
+    jest.requireActual("../../../utils/guidance/briefing.js");
+    expect(loaded).toHaveBeenCalled();
+  });
+});

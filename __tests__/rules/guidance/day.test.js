@@ -84,7 +84,7 @@ test("logs show where the cut will bite", () => {
   expect(day.active).toEqual({ startHour: 8, length: 14 });
   expect(day.bite).toEqual({ startHour: 20, length: 2 });
   expect(day.notes[0]).toMatch(/usually have about 8 cigarettes/);
-  expect(day.source).toMatch(/logs on 5 days/);
+  expect(day.source).toMatch(/your logs/);
 });
 
 test("night logs give a night schedule, whatever the answers said", () => {
@@ -110,6 +110,26 @@ test("neither one sleepless night nor a long quiet day makes a night schedule", 
     startHour: 7,
     length: 15,
   });
+});
+
+test("a day entered in one go, or a pod logged as it runs out, does not shrink the day to those hours", () => {
+  const gapWith = (answers, times, log) => detailOf(1, answers, { onDay: 4, logs: daily(4, times, log) }).day.gapMin;
+  const disposable = answersFor("disposable", { baselineDaily: 1 });
+  expect(gapWith({}, ["22:00"], { quantity: 20 })).toBe(50);
+  expect(gapWith(disposable, ["22:00"], { unit: "disposable" })).toBe(305);
+  expect(gapWith(disposable, ["11:00", "15:00", "19:00", "22:30"], { unit: "disposable", quantity: 0.25 })).toBe(305);
+});
+
+test("quarters logged at night give a night schedule, with each spread over the hours that it took", () => {
+  const logs = daily(4, ["19:30", "23:30", "3:30", "7:30"], { unit: "pod", quantity: 0.25 });
+  const { day } = detailOf(1, answersFor("pod", { baselineDaily: 1 }), { onDay: 4, logs });
+  expect(day).toMatchObject({ night: true, active: { startHour: 16, length: 16 } });
+  expect([sum(day.usual), Math.max(...day.usual)]).toEqual([1, 0.0625]);
+});
+
+test("someone who smokes only in the evening is never shown an earlier one", () => {
+  const { hourly } = detailOf(1, { baselineDaily: 3 }, { onDay: 4, logs: daily(4, ["19:00", "20:15", "21:30"]) });
+  expect(sum(hourly.slice(19, 22))).toBe(2);
 });
 
 test("the user's own waking hours replace the assumed ones", () => {

@@ -48,5 +48,5 @@ export const QUIT_DAY_TIPS = [
   "If it is hard to focus, work in short bursts and walk in between.",
   "Feeling better can make “just one” seem harmless. Keep your guard up a little longer.",
   "Day seven. Do something to mark it, and tell the people who helped.",
-  "The first eight days are when most people go back, and this is the eighth.",
+  "Going back is likeliest in the first eight days, and this is the eighth.",
 ];
