@@ -1,6 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { object } from "yup";
 import { textField } from "../utils/input/fields";
 import { IF_THEN_LENGTH } from "../utils/records/preparationTypes";
@@ -25,8 +26,10 @@ export function useIfThenEditor(store) {
       stop();
       proceed();
     };
-    if (isDirty) setWaiting({ leave });
-    else leave();
+    if (!isDirty) return leave();
+    // The question is at the foot of the sheet, where the keyboard would cover it.
+    Keyboard.dismiss();
+    setWaiting({ leave });
   }
 
   return {

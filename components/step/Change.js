@@ -58,8 +58,7 @@ export function Change({ timeline: { plan, steps, quitDate }, step, stageName, t
           {formatDay(startDate, "weekday")} – {formatDay(endDate, "weekday")}
         </Text>
         <Text tone="muted">
-          {timing}
-          {dailyLimit > 0 ? ` · Quit date ${formatDay(quitDate)}` : ""}
+          {timing} · Quit date {formatDay(quitDate)}
         </Text>
       </View>
       {cut ? (

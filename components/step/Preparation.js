@@ -37,7 +37,11 @@ export function Preparation({ ref, checklist, ticked, supplies, caution, onToggl
           </Touch>
         ))}
       </Group>
-      {supplies ? <Notice accessible title={supplies.headline} text={supplies.text} testID="step-supplies" /> : null}
+      {supplies ? (
+        <Group title="How much to buy">
+          <Notice accessible title={supplies.headline} text={supplies.text} testID="step-supplies" />
+        </Group>
+      ) : null}
       <View style={styles.caution}>
         <Glyph name="info" size={20} tone="ochre" />
         <Text variant="label" tone="muted" style={styles.words} testID="step-caution">

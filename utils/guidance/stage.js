@@ -21,10 +21,8 @@ export function cutInto(steps, index) {
 }
 
 /** How far off a step's start or end is, in words. Days left include today. */
-export function timingOf({ day }, { state, dailyLimit, startDate, endDate }) {
-  if (dailyLimit === 0 && day >= startDate)
-    return day === startDate ? "Today is quit day" : `Day ${daysBetween(startDate, day) + 1} at zero`;
-  if (state === "current") return day === endDate ? "Last day" : `${daysBetween(day, endDate) + 1} days to go`;
+export function timingOf({ day }, { state, startDate, endDate }) {
+  if (state === "current") return day === endDate ? "Last day" : `${daysBetween(day, endDate) + 1} days left`;
   const days = state === "done" ? daysBetween(endDate, day) : daysBetween(day, startDate);
   if (state === "done") return days === 1 ? "Ended yesterday" : `Ended ${formatCount(days, "day")} ago`;
   return days === 1 ? "Starts tomorrow" : `Starts in ${formatCount(days, "day")}`;

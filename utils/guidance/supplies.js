@@ -23,7 +23,7 @@ export function suppliesFor({ plan, day }, step, situation) {
   const span = days === 1 ? "today" : begun ? `the ${days} days left` : `${days} days`;
   return {
     amount,
-    headline: `You need at most ${formatQuantity(amount, plan.unit)} for ${span}`,
+    headline: `At most ${formatQuantity(amount, plan.unit)} for ${span}`,
     text: inShopTerms(amount, plan.unit) + note,
   };
 }

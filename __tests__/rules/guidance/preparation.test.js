@@ -107,7 +107,7 @@ test("the amount to buy covers the days that are left", () => {
     amount: 126,
     text: expect.stringMatching(/7 packs of 20, with 14 to spare/),
   });
-  expect(detailOf(1, {}, { onDay: 11 }).supplies.headline).toBe("You need at most 54 cigarettes for the 3 days left");
+  expect(detailOf(1, {}, { onDay: 11 }).supplies.headline).toBe("At most 54 cigarettes for the 3 days left");
   expect(detailOf(1, {}, { onDay: 14 }).supplies).toBeNull();
   expect(detailOf(1, answersFor("pod", { baselineDaily: 1 })).supplies).toMatchObject({
     amount: 5.25,
