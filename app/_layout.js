@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useSelector } from "react-redux";
 import { Launch, Theme, Trouble } from "../components/shell";
+import { useAlertTaps } from "../hooks/useAlerts";
 import { motion } from "../src/design";
 import { selectOnboarded, selectTimeline, selectUnlocked } from "../storage/selectors";
 
@@ -16,6 +17,7 @@ function Routes() {
   const onboarded = useSelector(selectOnboarded);
   const started = useSelector((state) => selectTimeline(state) !== null);
   const unlocked = useSelector(selectUnlocked);
+  useAlertTaps();
   return (
     <Stack screenOptions={PAGE}>
       <Stack.Screen name="(tabs)" />
@@ -35,6 +37,8 @@ function Routes() {
       </Stack.Protected>
       <Stack.Protected guard={unlocked}>
         <Stack.Screen name="day-log" />
+        <Stack.Screen name="panic" />
+        <Stack.Screen name="debrief/[day]" />
         <Stack.Screen name="pick-day" options={SHEET} />
         <Stack.Screen name="entry" options={SHEET} />
       </Stack.Protected>

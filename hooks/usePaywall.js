@@ -4,12 +4,14 @@ import { useServices } from "../context/services";
 import { purchase, restorePurchase } from "../services/billing/subscription";
 import { selectShownTimeline, selectTimeline, selectUnlocked } from "../storage/selectors";
 import { goHome } from "./navigation";
+import { useAskForAlerts } from "./useAlerts";
 
 const NOTHING_TO_RESTORE = "There is no running subscription to restore.";
 
 export function usePaywall() {
   const { billing, flush } = useServices();
   const dispatch = useDispatch();
+  const askForAlerts = useAskForAlerts();
   const quitDate = useSelector((state) => selectShownTimeline(state).quitDate);
   const lapsed = useSelector((state) => selectTimeline(state) !== null && !selectUnlocked(state));
   const [offerings, setOfferings] = useState(null);
@@ -27,6 +29,7 @@ export function usePaywall() {
     try {
       if (!(await dispatch(action))) return setError(NOTHING_TO_RESTORE);
       await flush();
+      await askForAlerts();
       goHome();
     } catch (cause) {
       setError(`That did not go through. ${cause.message}`);

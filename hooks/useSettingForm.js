@@ -9,8 +9,10 @@ import { selectShownTimeline, selectUnlocked } from "../storage/selectors";
 import { changesIn, figuresToSwap, formFromSettings, settingsSchema } from "../utils/input/settingsForm";
 import { needsNewPlan, quitDateAfter } from "../utils/plan/replan";
 import { leaveScreen } from "./navigation";
+import { useAskForAlerts } from "./useAlerts";
 
 const GIVES_FIGURES_MEANING = ["productType", "vapeUnit", "currency"];
+const SHAPES_ALERTS = ["riskyHours", "alertLeadMin", "debriefTime"];
 
 /** Holds back every way off the screen, the phone's own included, while there are unsaved changes. */
 function useLeavingQuestion(unsaved) {
@@ -24,6 +26,7 @@ function useLeavingQuestion(unsaved) {
 export function useSettingForm() {
   const store = useStore();
   const dispatch = useDispatch();
+  const askForAlerts = useAskForAlerts();
   const quitDate = useSelector((state) => selectShownTimeline(state)?.quitDate);
   const unlocked = useSelector(selectUnlocked);
   const [standing] = useState(() => standingOf(store.getState()));
@@ -56,8 +59,9 @@ export function useSettingForm() {
 
   const save = form.handleSubmit((valid) => {
     const made = changesIn(valid, opened);
-    if (saved || Object.keys(made).length === 0 || dispatch(changeSettings(made))) setSaved(true);
-    else router.push("/paywall");
+    if (!saved && Object.keys(made).length > 0 && !dispatch(changeSettings(made))) return router.push("/paywall");
+    if (SHAPES_ALERTS.some((field) => field in made)) askForAlerts();
+    setSaved(true);
   });
 
   return {

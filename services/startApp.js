@@ -1,7 +1,10 @@
+import { createNotifier } from "../notifications/createNotifier";
+import { keepAlerts } from "../notifications/keepAlerts";
 import { auditDays } from "../storage/diary/audit";
 import { openStorage } from "../storage/openStorage";
 import { selectEntitlement, selectSummaries } from "../storage/selectors";
 import { createLocalBilling } from "./billing/localBilling";
+import { discardSavedFiles } from "./export/saveFile";
 import { catchUp, keepTime } from "./keepTime";
 
 /** Opens storage and starts the background work. Tests swap services through `overrides`. */
@@ -11,9 +14,11 @@ export async function startApp(overrides) {
   const services = {
     ...storage,
     billing: createLocalBilling(() => selectEntitlement(store.getState())),
+    notifier: createNotifier(),
+    erase: () => storage.erase().then(discardSavedFiles),
     ...overrides,
   };
   await catchUp(services);
-  const stops = [keepTime(services), auditDays(diary, selectSummaries(store.getState())), close];
+  const stops = [keepTime(services), keepAlerts(services), auditDays(diary, selectSummaries(store.getState())), close];
   return { ...services, stop: () => stops.forEach((stop) => stop()) };
 }

@@ -6,6 +6,7 @@ import { openTabLink } from "./device/tabLink";
 import { createDiary } from "./diary/diary";
 import { selectProfile } from "./selectors";
 import { SLICE_PREFIX, SLICE_VERSION, openSliceStorage } from "./sliceStorage";
+import { alertsSlice } from "./slices/alertsSlice";
 import { clockSlice } from "./slices/clockSlice";
 import { dataSetAside, deviceSlice, onboardingFinished } from "./slices/deviceSlice";
 import { diaryCleared, diarySlice, writeStatusChanged } from "./slices/diarySlice";
@@ -13,7 +14,7 @@ import { everythingErased } from "./slices/erase";
 import { recordsSlice } from "./slices/recordsSlice";
 
 const STORED_SLICES = [recordsSlice, deviceSlice];
-const LIVE_SLICES = [clockSlice, diarySlice];
+const LIVE_SLICES = [alertsSlice, clockSlice, diarySlice];
 
 // By the version that each leads to. A change of shape raises SLICE_VERSION and adds its step here.
 const MIGRATIONS = {};

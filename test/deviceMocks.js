@@ -10,3 +10,6 @@ jest.mock("expo-haptics", () => ({
   selectionAsync: jest.fn(async () => {}),
 }));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ currencyCode: "USD", regionCode: "US" }]) }));
+jest.mock("../notifications/createNotifier", () => ({
+  createNotifier: require("../notifications/memoryNotifier").createMemoryNotifier,
+}));

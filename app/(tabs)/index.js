@@ -1,3 +1,4 @@
+import { ComingBack } from "../../components/comingBack";
 import { StorageNotice } from "../../components/shell";
 import { Gaps, LogDock, Motivation, Ring, TodayHeader, TodayPreview } from "../../components/today";
 import { TodayGuidance } from "../../components/todayGuidance";
@@ -16,6 +17,7 @@ export default function TodayScreen() {
           <>
             <TodayHeader timeline={timeline} />
             <Ring today={today} limit={timeline.current.dailyLimit} unit={unit} />
+            <ComingBack />
             <Gaps today={today} />
             <Motivation text={motivation} />
             <TodayGuidance />

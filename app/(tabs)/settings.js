@@ -1,4 +1,11 @@
-import { AboutGroup, AlertsGroup, DataGroup, PlanGroup, SubscriptionGroup } from "../../components/settings";
+import {
+  AboutGroup,
+  AlertsGroup,
+  AlertsNotice,
+  DataGroup,
+  PlanGroup,
+  SubscriptionGroup,
+} from "../../components/settings";
 import { StorageNotice } from "../../components/shell";
 import { Page } from "../../components/ui";
 import { useSettings } from "../../hooks/useSettings";
@@ -9,6 +16,7 @@ export default function SettingsScreen() {
   return (
     <Page inTabs title="Settings" testID="settings">
       <StorageNotice />
+      <AlertsNotice />
       <PlanGroup settings={settings} />
       <AlertsGroup settings={settings} />
       <SubscriptionGroup />

@@ -1,8 +1,9 @@
 export { AboutGroup } from "./AboutGroup";
 export { AlertsGroup } from "./AlertsGroup";
+export { AlertsNotice } from "./AlertsNotice";
 export { DataGroup } from "./DataGroup";
 export { LegalText } from "./LegalText";
 export { PlanGroup } from "./PlanGroup";
+export { SETTING_FORMS } from "./forms";
 export { SettingForm } from "./SettingForm";
 export { SubscriptionGroup } from "./SubscriptionGroup";
-export { SETTING_FORMS } from "./forms";

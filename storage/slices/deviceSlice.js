@@ -7,6 +7,9 @@ const initialState = {
   draft: null,
   furthestDay: "",
   setAside: false,
+  alertsAsked: false,
+  // The start of a Panic round that has not been answered or left.
+  panicStartedAt: null,
 };
 
 /** What this device remembers and never syncs. */
@@ -24,6 +27,12 @@ export const deviceSlice = createSlice({
     dayReached(state, { payload }) {
       state.furthestDay = payload;
     },
+    alertsAskedFor(state) {
+      state.alertsAsked = true;
+    },
+    panicMarked(state, { payload }) {
+      state.panicStartedAt = payload;
+    },
     dataSetAside(state) {
       state.setAside = true;
     },
@@ -34,4 +43,12 @@ export const deviceSlice = createSlice({
   extraReducers: (builder) => builder.addCase(everythingErased, () => initialState),
 });
 
-export const { draftChanged, onboardingFinished, dayReached, dataSetAside, setAsideAcknowledged } = deviceSlice.actions;
+export const {
+  draftChanged,
+  onboardingFinished,
+  dayReached,
+  alertsAskedFor,
+  panicMarked,
+  dataSetAside,
+  setAsideAcknowledged,
+} = deviceSlice.actions;

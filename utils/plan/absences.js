@@ -1,6 +1,6 @@
-import { ofType } from "../records/select.js";
+import { byText, ofType } from "../records/select.js";
 import { addDays, dayOf, daysBetween } from "../time/days.js";
-import { stepOn } from "./layout.js";
+import { layOutSteps, stepOn } from "./layout.js";
 
 // After this long back, going down the staircase again would undo days that were tracked.
 const OFFER_DAYS = 3;
@@ -36,15 +36,29 @@ export function lockedAbsence(plan, lapsed, today) {
   return from < today ? absenceRecord(plan.id, from, addDays(today, -1), "untracked") : null;
 }
 
-/** `{ absence, step }` when the plan has moved on from the step that someone left and they may still go back to it. */
-export function resumeOffer({ plan, steps, current, status }, records, today) {
-  const absence = ofType(records, "Absence", plan.id).find(
-    ({ resumeOffered, from, to }) =>
-      resumeOffered &&
-      daysBetween(to, today) <= OFFER_DAYS &&
-      (stepOn(steps, from).index < current.index || (status === "completed" && from <= current.endDate)),
-  );
-  return absence ? { absence, step: stepOn(steps, absence.from) } : null;
+/** An absence with the untracked ones that lead straight into it, as when a subscription lapsed during one. */
+function runEndingWith(absence, untracked) {
+  const before = untracked.find(({ from, to }) => from < absence.from && daysBetween(to, absence.from) <= 1);
+  return before ? [...runEndingWith(before, untracked), absence] : [absence];
 }
 
-export const answerOffer = (absence, resumedOn) => ({ ...absence, resumeOffered: false, resumedOn });
+export const answerOffer = (absences, resumedOn) =>
+  absences.map((absence, index) => ({ ...absence, resumeOffered: false, resumedOn: index === 0 ? resumedOn : null }));
+
+/**
+ * `{ absences, step, quitDate }` when the step that someone left ended while they were away, and they may still go
+ * back to it. `quitDate` is the one that going back would give.
+ */
+export function resumeOffer({ plan, steps, day }, records) {
+  const open = ofType(records, "Absence", plan.id)
+    .filter(({ resumeOffered }) => resumeOffered)
+    .sort(byText((absence) => absence.from));
+  for (const latest of open.filter(({ to }) => daysBetween(to, day) <= OFFER_DAYS)) {
+    const absences = runEndingWith(latest, open);
+    const step = stepOn(steps, absences[0].from);
+    if (absences[0].from > step.endDate || latest.to < step.endDate) continue;
+    const resumed = layOutSteps(plan, [...records, ...answerOffer(absences, day)]);
+    return { absences, step, quitDate: resumed.at(-1).startDate };
+  }
+  return null;
+}

@@ -4,16 +4,20 @@ import { addDays, eachDay } from "../time/days.js";
 import { layOutSteps, stepOn } from "./layout.js";
 import { listPlans } from "./timeline.js";
 
+function priceFinder(plan, records) {
+  const prices = ofType(records, "Price", plan.id).sort(byText((price) => price.day));
+  return (day) => prices.findLast((price) => price.day <= day) ?? plan;
+}
+
 /** The cost and currency that hold on a day of a plan. */
 export function priceOn(plan, records, day) {
-  const prices = ofType(records, "Price", plan.id).sort(byText((price) => price.day));
-  const { unitCost, currency } = prices.findLast((price) => price.day <= day) ?? plan;
+  const { unitCost, currency } = priceFinder(plan, records)(day);
   return { unitCost, currency };
 }
 
 function daysOfPlan(plan, records, summaries, lastDay, today) {
   const steps = layOutSteps(plan, records);
-  const prices = ofType(records, "Price", plan.id);
+  const priceOf = priceFinder(plan, records);
   const absences = ofType(records, "Absence").sort(byText((absence) => absence.editedAt));
   let previous = null;
 
@@ -28,6 +32,7 @@ function daysOfPlan(plan, records, summaries, lastDay, today) {
 
   return eachDay(plan.startDate, lastDay).map((day) => {
     const step = stepOn(steps, day);
+    const { unitCost, currency } = priceOf(day);
     previous = trackingOn(day);
     return {
       day,
@@ -36,7 +41,8 @@ function daysOfPlan(plan, records, summaries, lastDay, today) {
       unit: plan.unit,
       limit: step.dailyLimit,
       baseline: plan.baselineDaily,
-      ...priceOn(plan, prices, day),
+      unitCost,
+      currency,
       used: totalOf(summaries[day], plan.unit),
       tracking: previous,
     };

@@ -4,8 +4,11 @@ import { longestGapOn } from "../logs/gaps.js";
 import { tidy } from "../numbers.js";
 import { DAY_MS, MINUTE_MS } from "../time/days.js";
 
+/** Whether a ledger row says how much was used. */
+export const isKnown = ({ tracking }) => tracking === "logged" || tracking === "none";
+
 function noteFor({ day, used, limit, baseline, unit, tracking }, today) {
-  if (tracking === "untracked" || tracking === "unanswered") return DEBRIEF_NOTES[tracking];
+  if (!isKnown({ tracking })) return DEBRIEF_NOTES[tracking];
   if (used === 0) return day === today ? DEBRIEF_NOTES.freeSoFar : DEBRIEF_NOTES.free;
   if (used === limit) return DEBRIEF_NOTES.level;
   const difference = formatQuantity(tidy(Math.abs(limit - used)), unit);

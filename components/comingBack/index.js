@@ -1,0 +1,1 @@
+export { ComingBack } from "./ComingBack";
