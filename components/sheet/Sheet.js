@@ -49,6 +49,9 @@ export function Sheet({ title, actions, onClose, guarded, height, footer, scroll
           snapPoints={[snapPoint]}
           topInset={insets.top}
           enableDynamicSizing={false}
+          // Room to over-drag hangs below the screen, and a browser scrolls the whole sheet into it to show a field.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!guarded}
           keyboardBlurBehavior="restore"
           animationConfigs={TIMING}

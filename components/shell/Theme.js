@@ -1,6 +1,6 @@
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useColorScheme } from "react-native";
+import { View, useColorScheme } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
 import { SchemeContext } from "../../context/theme";
 import { corner, palettes } from "../../src/design";
@@ -46,7 +46,10 @@ export function Theme({ children }) {
     <SchemeContext value={scheme}>
       <StatusBar style="auto" />
       <ThemeProvider value={THEMES[scheme].router}>
-        <PaperProvider theme={THEMES[scheme].paper}>{children}</PaperProvider>
+        <PaperProvider theme={THEMES[scheme].paper}>
+          {/* A sheet opened by a link has no screen behind it. */}
+          <View style={{ flex: 1, backgroundColor: palettes[scheme].page }}>{children}</View>
+        </PaperProvider>
       </ThemeProvider>
     </SchemeContext>
   );
