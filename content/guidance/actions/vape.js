@@ -9,7 +9,7 @@ export const VAPE_ACTIONS = {
   ],
   "puff-count-aloud": [
     "puff firstCut|early",
-    "Count each session’s puffs on your fingers, and stop at {session} even if you could go on.",
+    "Count each session’s puffs as you take them, and stop at {session} even if you could go on.",
   ],
   "puff-short": [
     "puff firstCut|early",
