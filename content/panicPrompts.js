@@ -14,7 +14,7 @@ export const PANIC_PROMPTS = [
 ];
 
 export const PANIC_NOTES = {
-  asking: { title: "Did it pass?", text: "Any answer is fine, and your plan stays as it is." },
+  asking: { title: "Did it pass?", text: "Any answer is fine." },
   passed: {
     title: "Good job",
     text: "You had a craving and let it go by. That is the skill this whole plan is built on.",

@@ -9,7 +9,7 @@ const Answer = (props) => <Button small kind="plain" style={styles.answer} {...p
 
 function nameDays(days, today) {
   if (days.length === 1) return daysBetween(days[0], today) === 1 ? "yesterday" : `on ${formatDay(days[0], "weekday")}`;
-  return `on ${days.length} days (${formatDayRange(days[0], days.at(-1))})`;
+  return `on ${days.length} days, ${formatDayRange(days[0], days.at(-1)).replaceAll(" ", "\u00a0")}`;
 }
 
 /** Today's card for days with nothing logged, and then for the step that was left. */
@@ -41,7 +41,7 @@ export function ComingBack() {
       text={`You were on step ${step.index + 1}, ${limit}. Taking it again from today ${effect}.`}
     >
       <Answer label={`Resume step ${step.index + 1}`} testID="resume-step" onPress={resume} />
-      <Answer label="Carry on from here" testID="resume-decline" onPress={carryOn} />
+      <Answer label="Carry on" testID="resume-decline" onPress={carryOn} />
     </Notice>
   );
 }

@@ -4,7 +4,7 @@ import { Group, Row, Text } from "../ui";
 
 function statusOf({ achievedAt, inDoubt, toGo }, isNext) {
   if (achievedAt === null) return isNext ? `Pending, ${formatDuration(toGo + MINUTE_MS - 1)} to go` : "Pending";
-  return inDoubt ? "Achieved, if the unlogged days were free" : `Achieved ${formatDay(dayOf(achievedAt))}`;
+  return inDoubt ? "Achieved, to confirm on Today" : `Achieved ${formatDay(dayOf(achievedAt))}`;
 }
 
 export function Milestones({ milestones }) {

@@ -12,7 +12,8 @@ export function PlanGroup({ settings }) {
       <SettingRow
         form="product"
         label="Product"
-        detail={`${PRODUCTS[productType].label}, from ${formatQuantity(baselineDaily, unit)} a day`}
+        value={PRODUCTS[productType].label}
+        detail={`From ${formatQuantity(baselineDaily, unit)} a day`}
       />
       <SettingRow form="cost" label="Cost" value={`${formatUnitCost(unitCost, currency)} a ${UNITS[unit].one}`} />
       <SettingRow form="cost" label="Currency" value={currency} testID="setting-currency" />

@@ -8,7 +8,7 @@ function Replan({ from, to }) {
     <Text testID="new-quit-date" aria-live="polite">
       {from === to ? "Your quit date stays " : "New quit date: "}
       <Text variant="strong">{formatDay(to, "full")}</Text>
-      {from === to ? null : <Text tone="muted">{` (was ${formatDay(from)})`}</Text>}
+      {from === to ? null : <Text tone="muted">{` ${`(was ${formatDay(from)})`.replaceAll(" ", "\u00a0")}`}</Text>}
     </Text>
   );
 }
