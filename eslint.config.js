@@ -15,7 +15,7 @@ const LAYERS = [
   "constants",
 ];
 const SHARED_WITH_SERVER = ["utils", "content", "constants"];
-const TOOLING = ["server", "scripts", "test", "e2e", "__tests__"];
+const TOOLING = ["web", "server", "scripts", "test", "e2e", "__tests__"];
 
 const zones = [
   ...LAYERS.map((layer, index) => ({ target: layer, from: [...LAYERS.slice(0, index), ...TOOLING] })),

@@ -1,3 +1,4 @@
+const { readdirSync } = require("node:fs");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -6,5 +7,12 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// web/twoPartEntry.js needs the routes' names without their code. The list is compiled in, so it keys the cache.
+process.env.EXPO_PUBLIC_ROUTE_FILES = readdirSync(`${__dirname}/app`, { recursive: true })
+  .filter((file) => file.endsWith(".js"))
+  .map((file) => `./${file.replaceAll("\\", "/")}`)
+  .join();
+config.cacheVersion += process.env.EXPO_PUBLIC_ROUTE_FILES;
 
 module.exports = config;

@@ -1,5 +1,6 @@
 import { useController } from "react-hook-form";
 import { View } from "react-native";
+import { ThemeProvider, useTheme } from "react-native-paper";
 import { Dropdown } from "react-native-paper-dropdown";
 import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
@@ -39,23 +40,27 @@ function Option({ option, value, onSelect, toggleMenu }) {
 export function Select({ control, name, label, options, testID }) {
   const styles = useStyles();
   const { field } = useController({ control, name });
+  // Paper's menu fades out on mounting and on closing, and stays shut if it is opened during a fade. So: no fades.
+  const theme = useTheme();
   return (
     <View style={styles.field}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <Dropdown
-        hideMenuHeader
-        label={label}
-        options={options}
-        value={field.value}
-        onSelect={field.onChange}
-        testID={testID}
-        Touchable={Touch}
-        CustomDropdownInput={Face}
-        CustomDropdownItem={Option}
-        menuContentStyle={styles.menu}
-      />
+      <ThemeProvider theme={{ ...theme, animation: { scale: 0 } }}>
+        <Dropdown
+          hideMenuHeader
+          label={label}
+          options={options}
+          value={field.value}
+          onSelect={field.onChange}
+          testID={testID}
+          Touchable={Touch}
+          CustomDropdownInput={Face}
+          CustomDropdownItem={Option}
+          menuContentStyle={styles.menu}
+        />
+      </ThemeProvider>
     </View>
   );
 }

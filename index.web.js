@@ -1,0 +1,2 @@
+if (__DEV__) require("expo-router/entry");
+else require("./web/twoPartEntry");

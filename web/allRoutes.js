@@ -1,0 +1,1 @@
+export const loadRoute = require.context("../app", true, /\.js$/);
