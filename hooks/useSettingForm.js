@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import { changeSettings, standingOf } from "../storage/actions/settingsActions";
-import { selectShownTimeline, selectUnlocked } from "../storage/selectors";
+import { selectRecords, selectShownTimeline, selectTimeline, selectToday, selectUnlocked } from "../storage/selectors";
 import { changesIn, figuresToSwap, formFromSettings, settingsSchema } from "../utils/input/settingsForm";
 import { needsNewPlan, quitDateAfter } from "../utils/plan/replan";
 import { leaveScreen } from "./navigation";
@@ -29,8 +29,14 @@ export function useSettingForm() {
   const askForAlerts = useAskForAlerts();
   const quitDate = useSelector((state) => selectShownTimeline(state)?.quitDate);
   const unlocked = useSelector(selectUnlocked);
-  const [standing] = useState(() => standingOf(store.getState()));
-  const [opened] = useState(() => formFromSettings(standing.settings));
+  const [settings] = useState(() => standingOf(store.getState()).settings);
+  const [opened] = useState(() => formFromSettings(settings));
+  const standing = {
+    settings,
+    timeline: useSelector(selectTimeline),
+    records: useSelector(selectRecords),
+    today: useSelector(selectToday),
+  };
   const [saved, setSaved] = useState(false);
   const form = useForm({ defaultValues: opened, resolver: yupResolver(settingsSchema) });
   const { control, subscribe, setValue, formState } = form;

@@ -71,7 +71,7 @@ describe("coming back after seven days", () => {
 
   test("Today asks, Log still works, and the jar says what rests on those days", async () => {
     await comeBack();
-    expect(see("coming-back")).toHaveTextContent(/7 days, Jan 7 – Jan 13/);
+    expect(see("coming-back")).toHaveTextContent(/7 days from Jan 7 to Jan 13/);
     await tap("log-button");
     expect(see("ring-value")).toHaveTextContent("1/18");
     await tap("tab-progress");

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useComingBack } from "../../hooks/useComingBack";
-import { formatDay, formatDayRange } from "../../utils/format/dates";
+import { formatDay } from "../../utils/format/dates";
 import { describeLimit } from "../../utils/plan/standing";
 import { daysBetween } from "../../utils/time/days";
 import { Button, Notice } from "../ui";
@@ -9,7 +9,7 @@ const Answer = (props) => <Button small kind="plain" style={styles.answer} {...p
 
 function nameDays(days, today) {
   if (days.length === 1) return daysBetween(days[0], today) === 1 ? "yesterday" : `on ${formatDay(days[0], "weekday")}`;
-  return `on ${days.length} days, ${formatDayRange(days[0], days.at(-1)).replaceAll(" ", "\u00a0")}`;
+  return `on ${days.length} days from ${formatDay(days[0])} to ${formatDay(days.at(-1))}`;
 }
 
 /** Today's card for days with nothing logged, and then for the step that was left. */

@@ -5,7 +5,7 @@ import { formatUnitCost } from "../../utils/format/amounts";
 import { readUnitCost } from "../../utils/input/answersForm";
 import { Choices, Field, Select } from "../forms";
 
-export function CostFields({ form: { control }, onSubmit }) {
+export function CostFields({ form: { control }, onSubmit, keepCurrency }) {
   const answers = useWatch({ control });
   const unit = countingUnit(answers);
   const { one, many } = UNITS[unit] ?? { one: "unit", many: "units" };
@@ -25,6 +25,7 @@ export function CostFields({ form: { control }, onSubmit }) {
         name="cost"
         testID="cost-input"
         label={`Price of one ${perPack ? pack : one}`}
+        hint={keepCurrency ? `In ${answers.currency}.` : undefined}
         inputMode="decimal"
         onSubmitEditing={perPack ? undefined : onSubmit}
       />
@@ -39,7 +40,9 @@ export function CostFields({ form: { control }, onSubmit }) {
           onSubmitEditing={onSubmit}
         />
       ) : null}
-      <Select control={control} name="currency" label="Currency" testID="currency-select" options={currencies} />
+      {keepCurrency ? null : (
+        <Select control={control} name="currency" label="Currency" testID="currency-select" options={currencies} />
+      )}
     </>
   );
 }

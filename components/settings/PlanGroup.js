@@ -12,8 +12,7 @@ export function PlanGroup({ settings }) {
       <SettingRow
         form="product"
         label="Product"
-        value={PRODUCTS[productType].label}
-        detail={`From ${formatQuantity(baselineDaily, unit)} a day`}
+        detail={`${PRODUCTS[productType].label} · started at ${formatQuantity(baselineDaily, unit)} a day`}
       />
       <SettingRow form="cost" label="Cost" value={`${formatUnitCost(unitCost, currency)} a ${UNITS[unit].one}`} />
       <SettingRow form="cost" label="Currency" value={currency} testID="setting-currency" />

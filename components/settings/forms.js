@@ -19,7 +19,7 @@ export const SETTING_FORMS = {
       <>
         <ProductFields {...props} />
         <AmountFields {...props} />
-        <CostFields {...props} />
+        <CostFields keepCurrency {...props} />
       </>
     ),
   },
