@@ -30,8 +30,10 @@ async function sessionRoutes(app, services) {
 }
 
 async function apiRoutes(app, services) {
-  app.addHook("onRequest", async (_request, reply) => {
+  app.addHook("onRequest", async ({ raw: { headers } }, reply) => {
     reply.header("cache-control", "no-store");
+    // Many clients name JSON on every call, and Fastify would refuse one that has no body, such as a deletion.
+    if (!Number(headers["content-length"]) && !headers["transfer-encoding"]) delete headers["content-type"];
   });
   app.register(authRoutes, services);
   app.register(sessionRoutes, services);
@@ -50,6 +52,9 @@ export function buildApp({
     logger: { level: settings.logLevel },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_BYTES,
+    // Dropped like any unknown field, so that one odd record does not block its push.
+    onProtoPoisoning: "remove",
+    onConstructorPoisoning: "remove",
     requestTimeout: 120000,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: answerError,

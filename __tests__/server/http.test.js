@@ -75,7 +75,7 @@ test("a malformed or oversized request names its cause and changes nothing", asy
   const tooMany = range(PUSH_RECORDS + 1).map(() => logAt(NOW));
   for (const [path, body, status, cause, type = "application/json"] of [
     ["/sync", '{"records":[', 400, /not valid JSON/],
-    ["/sync", "", 400, /empty/],
+    ["/sync", "", 400, /JSON object/],
     ["/sync", "null", 400, /JSON object/],
     ["/sync", '{"records":{}}', 400, /records must be a list/],
     ["/sync", JSON.stringify({ records: tooMany }), 400, /up to 1000 records/],
@@ -93,6 +93,13 @@ test("a malformed or oversized request names its cause and changes nothing", asy
     assert.match((await phone.call("GET", `/sync?${query}`)).body.error, /since must be/);
   }
   assert.deepEqual(await phone.exported(), []);
+});
+
+test("a call that needs no body may still name JSON as its type", async (t) => {
+  const server = await startServer(t);
+  const headers = { authorization: `Bearer ${(await server.signIn()).token}`, "content-type": "application/json" };
+  assert.equal((await fetch(`${server.url}/account`, { method: "DELETE", headers })).status, 204);
+  assert.equal((await fetch(`${server.url}/auth/sign-out`, { method: "POST", headers })).status, 204);
 });
 
 test("one user's pace does not limit another's, and the limit clears a first sync of 1.1 million logs", async (t) => {

@@ -35,7 +35,7 @@ test("records come back as they were sent, and only to their owner", async (t) =
 test("optional fields may be missing, and unknown ones are dropped", async (t) => {
   const { phone } = await setUp(t);
   const { utcOffset, deleted, ...bare } = logAt(NOW);
-  await phone.push([{ ...bare, unsent: true, padding: "x".repeat(5000) }]);
+  await phone.push([{ ...bare, unsent: true, padding: "x".repeat(5000), ["__proto__"]: { deleted: true } }]);
   assert.deepEqual(await phone.exported(), [bare]);
 });
 
