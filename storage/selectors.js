@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { lastUseAt } from "../utils/logs/gaps";
 import { buildLedger } from "../utils/plan/ledger";
 import { activeTimeline, planDayFor, previewTimeline } from "../utils/plan/timeline";
+import { dueExtensions } from "../utils/plan/verdicts";
 import { findEntitlement, isEntitled } from "../utils/records/entitlement";
 import { findProfile } from "../utils/records/select";
 
@@ -33,3 +34,10 @@ export const selectShownTimeline = (state) => selectTimeline(state) ?? selectPre
 /** Whether logging, step detail, Panic, the coach and Progress are open. */
 export const selectUnlocked = (state) =>
   isEntitled(selectEntitlement(state), state.clock.now) && selectTimeline(state) !== null;
+
+/** Locked days are untracked, so they earn no extension. */
+export const selectDueExtensions = derive(
+  [selectUnlocked, selectTimeline, selectRecords, selectSummaries],
+  (unlocked, timeline, records, summaries) =>
+    unlocked ? dueExtensions(timeline.plan, records, summaries, timeline.day) : [],
+);

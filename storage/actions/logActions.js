@@ -2,6 +2,7 @@ import { ENTRIES_A_DAY } from "../../constants/limits";
 import { planOn } from "../../utils/logs/dayTotal";
 import { editedLog, newLog, placeInTime } from "../../utils/logs/entries";
 import { verdictsAfterChange } from "../../utils/plan/verdicts";
+import { homeDayOf } from "../../utils/records/dated";
 import { stampEdit } from "../../utils/records/stamps";
 import { newId } from "../newId";
 import {
@@ -80,6 +81,7 @@ export const addMissedUse = (entry) => async (dispatch, getState) => {
   return dispatch(correct([entry.when.day], null, () => newLog({ id: newId(), plan, source: "manual", ...entry })));
 };
 
-export const editUse = (log, entry) => correct([log.day, entry.when.day], log, (latest) => editedLog(latest, entry));
+export const editUse = (log, entry) =>
+  correct([log.day, homeDayOf(log), entry.when.day], log, (latest) => editedLog(latest, entry));
 
 export const deleteUse = (log) => correct([log.day], log, (latest) => ({ ...latest, deleted: true }));

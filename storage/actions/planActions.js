@@ -1,18 +1,9 @@
 import { scoreAnswers } from "../../utils/plan/score";
 import { draftPlan } from "../../utils/plan/staircase";
 import { planRecordOf, timelineOf } from "../../utils/plan/timeline";
-import { dueExtensions } from "../../utils/plan/verdicts";
 import { addDays, eachDay, toIso } from "../../utils/time/days";
 import { newId } from "../newId";
-import {
-  selectPlanDay,
-  selectProfile,
-  selectRecords,
-  selectSummaries,
-  selectTimeline,
-  selectToday,
-  selectUnlocked,
-} from "../selectors";
+import { selectDueExtensions, selectPlanDay, selectProfile, selectTimeline, selectToday } from "../selectors";
 import { clockRead } from "../slices/clockSlice";
 import { dayReached, onboardingFinished } from "../slices/deviceSlice";
 import { saveRecords } from "./saveRecords";
@@ -50,20 +41,15 @@ export const startPlan = (changes) => (dispatch, getState) => {
   dispatch(saveRecords([profile, planRecordOf(timelineOf(plan, [], today)), ...replaced]));
 };
 
-function extensionsDue(state) {
-  const timeline = selectUnlocked(state) && selectTimeline(state);
-  return timeline ? dueExtensions(timeline.plan, selectRecords(state), selectSummaries(state), timeline.day) : [];
-}
-
 /** Judges the windows that have ended. Safe to repeat. */
 export const judgeWindows =
   () =>
   async (dispatch, getState, { diary }) => {
-    const due = extensionsDue(getState());
+    const due = selectDueExtensions(getState());
     if (due.length === 0) return;
     // An extension stands for good, so its days are read rather than taken on their summaries' word.
     await diary.read([...new Set(due.flatMap(({ lastDay }) => eachDay(addDays(lastDay, -6), lastDay)))]);
-    dispatch(saveRecords(extensionsDue(getState())));
+    dispatch(saveRecords(selectDueExtensions(getState())));
   };
 
 export const readTheClock = () => (dispatch, getState) => {

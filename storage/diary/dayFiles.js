@@ -18,7 +18,10 @@ const entriesFor = (day, { records, summary }) => [
   [SUMMARY + day, JSON.stringify(summary)],
 ];
 
-const recordsOf = (days) => Object.fromEntries(Object.entries(days).map(([day, { records }]) => [day, records]));
+export const withSummaries = (days) =>
+  Object.fromEntries(Object.entries(days).map(([day, records]) => [day, withSummary(day, records)]));
+
+export const recordsOf = (days) => Object.fromEntries(Object.entries(days).map(([day, { records }]) => [day, records]));
 
 export function createDayFiles(onSetAside) {
   async function readChecked(store, dayList) {
@@ -73,16 +76,11 @@ export function createDayFiles(onSetAside) {
       const forwarded = await readChecked(store, daysForwardedTo(recordsOf(named.days), records));
       await named.repair();
       await forwarded.repair();
-      const merged = Object.entries(mergeIntoDays(recordsOf({ ...named.days, ...forwarded.days }), records, keep));
-      const changed = merged.map(([day, own]) => [day, withSummary(day, own)]);
+      const changed = withSummaries(mergeIntoDays(recordsOf({ ...named.days, ...forwarded.days }), records, keep));
       const moves = keep === keepEdit ? records.filter((record) => record.firstDay) : [];
-      await noteIntent(
-        store,
-        changed.map(([day]) => day),
-        moves,
-      );
-      await store.write(changed.flatMap(([day, content]) => entriesFor(day, content)));
-      return Object.fromEntries(changed);
+      await noteIntent(store, Object.keys(changed), moves);
+      await store.write(Object.entries(changed).flatMap(([day, content]) => entriesFor(day, content)));
+      return changed;
     });
 
   /** Every readable summary, the days whose summary is in doubt, and moves that may be half written. */

@@ -2,9 +2,8 @@ import { keepEdit } from "../../utils/records/merge";
 import { createWriteQueue } from "../device/writeQueue";
 import { dayReleased, daysShown, diaryCleared, writeStatusChanged } from "../slices/diarySlice";
 import { dataSetAside } from "../slices/deviceSlice";
-import { createDayFiles } from "./dayFiles";
-import { summarizeDay } from "./dayFormat";
-import { daysNamedBy, mergeIntoDays } from "./dayMerge";
+import { createDayFiles, recordsOf, withSummaries } from "./dayFiles";
+import { mergeIntoDays } from "./dayMerge";
 
 /**
  * Logs, cravings and chat. The store always has every day's summary, but a day's records only while something holds
@@ -21,14 +20,7 @@ export function createDiary({ dispatch, getState }, onWritten) {
     return result;
   }
 
-  function withEdits(days, edits) {
-    const plain = Object.fromEntries(Object.entries(days).map(([day, { records }]) => [day, records]));
-    const edited = Object.entries(mergeIntoDays(plain, edits, keepEdit));
-    return Object.fromEntries(edited.map(([day, records]) => [day, { records, summary: summarizeDay(day, records) }]));
-  }
-
-  function show(stored) {
-    const days = { ...stored, ...withEdits(stored, unsaved.waiting) };
+  function publish(days) {
     const shown = Object.entries(days).map(([day, { records, summary }]) => ({
       day,
       summary,
@@ -37,6 +29,10 @@ export function createDiary({ dispatch, getState }, onWritten) {
     dispatch(daysShown(shown));
     return days;
   }
+
+  const edited = (days, edits) => withSummaries(mergeIntoDays(days, edits, keepEdit));
+
+  const show = (stored) => publish({ ...stored, ...edited(recordsOf(stored), unsaved.waiting) });
 
   async function mergeAndShow(records, keep, onStored) {
     const changed = await files.merge(records, keep);
@@ -51,10 +47,7 @@ export function createDiary({ dispatch, getState }, onWritten) {
   );
 
   /** `{ [day]: records }`, read without being kept in memory. */
-  async function read(dayList) {
-    const days = await inTurn(async () => show(await files.read(dayList)));
-    return Object.fromEntries(Object.entries(days).map(([day, { records }]) => [day, records]));
-  }
+  const read = (dayList) => inTurn(async () => recordsOf(show(await files.read(dayList))));
 
   /** Keeps days' records in the store until `release`. `ready` settles once they are there. */
   function hold(dayList) {
@@ -87,10 +80,7 @@ export function createDiary({ dispatch, getState }, onWritten) {
 
     /** Takes stamped records that the user made or changed. */
     edit(records) {
-      const { days } = getState().diary;
-      const loaded = daysNamedBy(records).filter((day) => days[day]);
-      const edited = withEdits(Object.fromEntries(loaded.map((day) => [day, { records: days[day] }])), records);
-      dispatch(daysShown(Object.entries(edited).map(([day, content]) => ({ day, ...content }))));
+      publish(edited(getState().diary.days, records));
       unsaved.add(records);
     },
 

@@ -12,7 +12,7 @@ function rungsOf(plan, paceChanges) {
 }
 
 /** A step lasts one window, plus one for each that ran over. Resuming after an absence starts its window afresh. */
-function windowsOf(startDate, stepDays, extendedOn, resumes) {
+function windowsOf(startDate, stepDays, resumes, isExtended) {
   const windows = [];
   let firstDay = startDate;
   for (;;) {
@@ -22,25 +22,33 @@ function windowsOf(startDate, stepDays, extendedOn, resumes) {
       firstDay = resume.resumedOn;
       continue;
     }
-    const extended = extendedOn.has(lastDay);
+    const extended = isExtended({ firstDay, lastDay });
     windows.push({ firstDay, lastDay, extended });
     if (!extended) return windows;
     firstDay = addDays(lastDay, 1);
   }
 }
 
+export const verdictsByLastDay = (plan, records) =>
+  new Map(ofType(records, "Verdict", plan.id).map((verdict) => [verdict.lastDay, verdict]));
+
 /**
  * A plan's dated steps. Every change to a plan is one small record, and the steps are worked out from those, so two
- * phones never overwrite each other's changes and neither can show half of one.
+ * phones never overwrite each other's changes and neither can show half of one. `judge(window, rung)` decides the
+ * windows that have no verdict on record.
  */
-export function layOutSteps(plan, records) {
-  const verdicts = ofType(records, "Verdict", plan.id);
-  const extendedOn = new Set(verdicts.filter((verdict) => verdict.extended).map((verdict) => verdict.lastDay));
+export function layOutSteps(plan, records, judge = () => false) {
+  const verdicts = verdictsByLastDay(plan, records);
   const resumes = ofType(records, "Absence", plan.id).filter((absence) => absence.resumedOn);
   let nextStart = plan.startDate;
   return rungsOf(plan, ofType(records, "PaceChange", plan.id)).map((rung, index) => {
     const startDate = nextStart;
-    const windows = windowsOf(startDate, rung.stepDays, extendedOn, resumes);
+    const windows = windowsOf(
+      startDate,
+      rung.stepDays,
+      resumes,
+      (window) => verdicts.get(window.lastDay)?.extended ?? judge(window, rung),
+    );
     const endDate = windows.at(-1).lastDay;
     nextStart = addDays(endDate, 1);
     return { index, ...rung, startDate, endDate, windows, extensions: windows.length - 1 };

@@ -1,21 +1,20 @@
 // A window is judged on its own days once its last midnight has passed. Passing leaves no record, so a phone that has
 // not yet pulled the week's logs cannot overrule one that has them.
 import { totalOf } from "../logs/summary.js";
-import { ofType } from "../records/select.js";
 import { stampEdit } from "../records/stamps.js";
 import { addDays, eachDay } from "../time/days.js";
-import { layOutSteps } from "./layout.js";
+import { layOutSteps, verdictsByLastDay } from "./layout.js";
 
 export const daysOverToExtend = (stepDays) => Math.floor(stepDays / 2) + 1;
 
 export const daysOver = ({ firstDay, lastDay }, dailyLimit, summaries, unit) =>
   eachDay(firstDay, lastDay).filter((day) => totalOf(summaries[day], unit) > dailyLimit);
 
-const ranOver = (window, summaries, unit) =>
-  daysOver(window, window.step.dailyLimit, summaries, unit).length >= daysOverToExtend(window.step.stepDays);
+const ranOver = (window, { dailyLimit, stepDays }, summaries, unit) =>
+  daysOver(window, dailyLimit, summaries, unit).length >= daysOverToExtend(stepDays);
 
 function endedWindows(plan, records, day) {
-  const verdicts = new Map(ofType(records, "Verdict", plan.id).map((verdict) => [verdict.lastDay, verdict]));
+  const verdicts = verdictsByLastDay(plan, records);
   return layOutSteps(plan, records)
     .flatMap((step) => step.windows.map((window) => ({ ...window, step, verdict: verdicts.get(window.lastDay) })))
     .filter((window) => window.lastDay < day);
@@ -33,13 +32,12 @@ export const verdictRecord = (plan, { lastDay, verdict }, extended) => ({
 /** The extensions that ended windows have earned and not yet been given, judged in order. */
 export function dueExtensions(plan, records, summaries, day) {
   const due = [];
-  for (;;) {
-    const window = endedWindows(plan, [...records, ...due], day).find(
-      (ended) => !ended.verdict && ranOver(ended, summaries, plan.unit),
-    );
-    if (!window) return due;
-    due.push(verdictRecord(plan, window, true));
-  }
+  layOutSteps(plan, records, (window, rung) => {
+    const extended = window.lastDay < day && ranOver(window, rung, summaries, plan.unit);
+    if (extended) due.push(verdictRecord(plan, window, true));
+    return extended;
+  });
+  return due;
 }
 
 /**
@@ -51,7 +49,7 @@ export function verdictsAfterChange({ plan, records, summaries, changedDays, tod
     .filter(({ firstDay, lastDay }) => changedDays.some((day) => day >= firstDay && day <= lastDay))
     .flatMap((window) => {
       if (addDays(window.lastDay, 1) === today) {
-        const extended = ranOver(window, summaries, plan.unit);
+        const extended = ranOver(window, window.step, summaries, plan.unit);
         return extended === window.extended
           ? []
           : [stampEdit(verdictRecord(plan, window, extended), window.verdict, now)];

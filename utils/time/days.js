@@ -13,7 +13,7 @@ export const toIso = (instant) => new Date(instant).toISOString();
 /** The device's calendar day at an instant. */
 export const dayOf = (instant) => moment(instant).format(DAY_FORMAT);
 
-export const addDays = (day, count) => moment.utc(Date.parse(day)).add(count, "days").format(DAY_FORMAT);
+export const addDays = (day, count) => moment.utc(Date.parse(day)).add(count, "days").toISOString().slice(0, 10);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
