@@ -1,6 +1,6 @@
 import { Waiting } from "../components/forms";
 import { Benefits, Offerings } from "../components/paywall";
-import { Button, ErrorText, Page, PageBar, Text } from "../components/ui";
+import { Button, ErrorText, Notice, Page, PageBar } from "../components/ui";
 import { goHome } from "../hooks/navigation";
 import { usePaywall } from "../hooks/usePaywall";
 import { formatDay } from "../utils/format/dates";
@@ -21,14 +21,10 @@ export default function PaywallScreen() {
         <>
           <ErrorText>{error}</ErrorText>
           <Offerings offerings={offerings} onBuy={buy} onReload={reload} />
-          {takesMoney ? null : (
-            <Text variant="caption" tone="faint" centered>
-              This version takes no money. Either choice unlocks the plan.
-            </Text>
-          )}
         </>
       }
     >
+      {takesMoney ? null : <Notice tone="sage" text="This version takes no money. Either choice unlocks the plan." />}
       <Benefits />
       <Button kind="plain" label="Restore purchase" testID="restore" onPress={restore} />
       <Waiting label={waiting} />

@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { useSelector } from "react-redux";
-import { TABS, TabBar } from "../../components/shell";
+import { TABS, TabBar, TabScene } from "../../components/shell";
 import { selectOnboarded } from "../../storage/selectors";
 
 export default function TabsLayout() {
@@ -9,7 +9,11 @@ export default function TabsLayout() {
   const midway = useSelector((state) => state.device.draft !== null);
   if (!onboarded) return <Redirect href={midway ? "/questionnaire" : "/welcome"} />;
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

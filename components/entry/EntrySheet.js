@@ -47,7 +47,7 @@ export function EntrySheet({ today, day, log }) {
     <Sheet
       testID="entry-sheet"
       title={log ? "Edit entry" : "Add a use"}
-      height={400}
+      height={450}
       guarded={changed}
       onClose={close}
       footer={<Actions log={log} entry={entry} />}

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Pressable, View, useWindowDimensions } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themed } from "../../context/theme";
@@ -34,14 +34,7 @@ export function Sheet({ title, actions, onClose, guarded, height, footer, scroll
   return (
     <SheetHost label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          focusable={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
+        <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={styles.backdrop} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

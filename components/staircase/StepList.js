@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../src/design";
-import { PageScroll } from "../ui";
+import { describeExtension } from "../../utils/plan/standing";
+import { Notice, PageScroll } from "../ui";
 import { StepRail } from "./StepRail";
 import { StepRow } from "./StepRow";
 
@@ -20,25 +21,33 @@ export function StepList({ timeline: { plan, steps, current }, locked, onOpen })
     setRowHeight((height) => Math.max(height, measured));
   }
 
-  return (
-    <PageScroll ref={scroll} onContentSizeChange={showCurrent}>
-      <View style={styles.stairs}>
-        <StepRail steps={steps} />
-        <View style={styles.rows}>
-          {steps.map((step) => (
-            <StepRow
-              key={step.index}
-              step={step}
-              unit={plan.unit}
-              share={step.dailyLimit / steps[0].dailyLimit}
-              locked={locked}
-              minHeight={rowHeight}
-              onLayout={growToFit}
-              onPress={() => onOpen(step)}
-            />
-          ))}
-        </View>
+  const flight = (own) => (
+    <View style={styles.stairs}>
+      <StepRail steps={own} />
+      <View style={styles.rows}>
+        {own.map((step) => (
+          <StepRow
+            key={step.index}
+            step={step}
+            unit={plan.unit}
+            share={step.dailyLimit / steps[0].dailyLimit}
+            locked={locked}
+            minHeight={rowHeight}
+            onLayout={growToFit}
+            onPress={() => onOpen(step)}
+          />
+        ))}
       </View>
+    </View>
+  );
+
+  const extended = current.state === "current" && current.extensions > 0;
+  const landing = extended ? current.index + 1 : steps.length;
+  return (
+    <PageScroll compact ref={scroll} onContentSizeChange={showCurrent}>
+      {flight(steps.slice(0, landing))}
+      {extended ? <Notice tone="ochre" testID="extension-note" text={describeExtension(current)} /> : null}
+      {landing < steps.length ? flight(steps.slice(landing)) : null}
     </PageScroll>
   );
 }

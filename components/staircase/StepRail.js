@@ -9,6 +9,7 @@ const SIZE = 32;
 /** The line of past, current and future marks. It is only a picture: the rows beside it carry the words. */
 export function StepRail({ steps }) {
   const colors = useColors();
+  const allAhead = steps[0].state === "upcoming";
   const customStyles = useMemo(
     () => ({
       stepIndicatorSize: SIZE - 4,
@@ -21,25 +22,25 @@ export function StepRail({ steps }) {
       stepIndicatorUnFinishedColor: colors.page,
       stepStrokeFinishedColor: colors.sage,
       stepStrokeUnFinishedColor: colors.outline,
-      separatorFinishedColor: colors.sage,
+      separatorFinishedColor: allAhead ? colors.hairline : colors.sage,
       separatorUnFinishedColor: colors.hairline,
     }),
-    [colors],
+    [colors, allAhead],
   );
 
   function renderMark({ position }) {
-    const { state, dailyLimit } = steps[position];
+    const { index, state, dailyLimit } = steps[position];
     const tone = state === "upcoming" ? "muted" : "onInk";
     if (state === "done" || dailyLimit === 0)
       return <Glyph name={state === "done" ? "check" : "flag"} size={16} tone={tone} />;
     return (
       <Text variant="label" tone={tone} allowFontScaling={false}>
-        {position + 1}
+        {index + 1}
       </Text>
     );
   }
 
-  const position = steps.filter((step) => step.state === "done").length;
+  const position = allAhead ? -1 : steps.filter((step) => step.state === "done").length;
   return (
     <View aria-hidden inert style={styles.rail}>
       <StepIndicator
