@@ -4,7 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { loadSituation } from "../../server/coach/situation.js";
 import { readDayTotals } from "../../server/db/dayTotals.js";
-import { START, logAt, logsByCount, subscriberRecords } from "../../test/samples.js";
+import { PLAN_ID, START, logAt, logsByCount, subscriberRecords } from "../../test/samples.js";
 import { NOW, startMock, startServer } from "../../test/testServer.js";
 import { replyIdFor } from "../../utils/coach/messages.js";
 import { builtInReply } from "../../utils/coach/responder.js";
@@ -157,6 +157,28 @@ test("replies are those that reading every log would give", async (t) => {
     const situation = describeSituation({ records, summaries, today: START, now: NOW, utcOffset: 0 });
     for (const text of questions) assert.equal(await replyTo(text), builtInReply(text, situation));
   }
+});
+
+test("the coach answers on a step that was extended, left for weeks and resumed", async (t) => {
+  const startDate = addDays(START, -40);
+  const stamped = { planId: PLAN_ID, editedAt: toIso(NOW) };
+  const away = { from: addDays(startDate, 7), to: addDays(START, -1), answer: "untracked", resumedOn: START };
+  const records = [
+    ...subscriberRecords({}, startDate),
+    { type: "Verdict", id: "verdict", lastDay: addDays(startDate, 6), extended: true, revision: 1, ...stamped },
+    { type: "Absence", id: "absence", ...away, ...stamped },
+  ];
+  const logs = logsByCount(startDate, new Array(7).fill(25));
+  const { replyTo } = await setUp(t, { records: [...records, ...logs] });
+  const situation = describeSituation({
+    records,
+    summaries: summarizeByDay(logs),
+    today: START,
+    now: NOW,
+    utcOffset: 0,
+  });
+  const text = "What should I do in my risky hours?";
+  assert.equal(await replyTo(text), builtInReply(text, situation));
 });
 
 test("day totals follow any run of edits, moves and deletions", async (t) => {

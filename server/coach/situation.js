@@ -1,8 +1,9 @@
 import { describeSituation } from "../../utils/coach/situation.js";
 import { summarizeLogs } from "../../utils/logs/summary.js";
+import { activeTimeline } from "../../utils/plan/timeline.js";
 import { findProfile } from "../../utils/records/select.js";
 import { RECORD_TYPES } from "../../utils/records/types.js";
-import { MINUTE_MS, addDays, toIso } from "../../utils/time/days.js";
+import { MINUTE_MS, addDays, eachDay, toIso } from "../../utils/time/days.js";
 import { readDayTotals } from "../db/dayTotals.js";
 import { liveRecords, logsOfDay } from "../db/records.js";
 
@@ -21,13 +22,21 @@ function offsetIn(timeZone, now) {
   }
 }
 
-/** Totals for every day. Logs are read only for recent days and the day of the last use. */
-async function summariesOf(db, userId, today, utcOffset) {
+/** Recent days, and the round that ran over if the current step was extended, which an absence can leave far back. */
+function daysNeedingHours(records, today) {
+  const lastRound = activeTimeline(records, today)?.current.windows.at(-2);
+  return [
+    ...eachDay(addDays(today, -DETAILED_DAYS.back), addDays(today, DETAILED_DAYS.ahead)),
+    ...(lastRound ? eachDay(lastRound.firstDay, lastRound.lastDay) : []),
+  ];
+}
+
+/** Totals for every day. Logs are read only for days that need their hours, and the day of the last use. */
+async function summariesOf(db, userId, records, today, utcOffset) {
   const summaries = await readDayTotals(db, userId);
   const days = Object.keys(summaries);
-  const lastLogged = days.findLast((day) => day <= today);
-  const [from, to] = [addDays(today, -DETAILED_DAYS.back), addDays(today, DETAILED_DAYS.ahead)];
-  for (const day of days.filter((day) => day === lastLogged || (day >= from && day <= to))) {
+  const detailed = new Set([...daysNeedingHours(records, today), days.findLast((day) => day <= today)]);
+  for (const day of days.filter((day) => detailed.has(day))) {
     const logs = await logsOfDay(db, userId, day);
     // A log with no offset would otherwise be read on the server's clock.
     for (const log of logs) log.utcOffset ??= utcOffset;
@@ -41,6 +50,6 @@ export async function loadSituation(db, userId, phone, now) {
   const records = await liveRecords(db, userId, SMALL_TYPES);
   const utcOffset = phone.utcOffset ?? offsetIn(findProfile(records)?.timezone, now);
   const today = phone.day ?? toIso(now + utcOffset * MINUTE_MS).slice(0, 10);
-  const summaries = await summariesOf(db, userId, today, utcOffset);
+  const summaries = await summariesOf(db, userId, records, today, utcOffset);
   return describeSituation({ records, summaries, today, now, utcOffset });
 }
