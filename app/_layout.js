@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useSelector } from "react-redux";
+import { SignInPrompt } from "../components/account";
 import { Launch, Theme, Trouble } from "../components/shell";
 import { useAlertTaps } from "../hooks/useAlerts";
 import { motion } from "../src/design";
@@ -42,6 +43,7 @@ function Routes() {
         <Stack.Screen name="pick-day" options={SHEET} />
         <Stack.Screen name="entry" options={SHEET} />
       </Stack.Protected>
+      <Stack.Screen name="sign-in" />
       <Stack.Screen name="about/[text]" />
     </Stack>
   );
@@ -52,6 +54,7 @@ export default function Root() {
     <Theme>
       <Launch>
         <Routes />
+        <SignInPrompt />
       </Launch>
     </Theme>
   );

@@ -1,3 +1,4 @@
+import { SignInButton } from "../components/account";
 import { Waiting } from "../components/forms";
 import { Benefits, Offerings } from "../components/paywall";
 import { Button, ErrorText, Notice, Page, PageBar } from "../components/ui";
@@ -27,6 +28,7 @@ export default function PaywallScreen() {
       {takesMoney ? null : <Notice tone="sage" text="This version takes no money. Either choice unlocks the plan." />}
       <Benefits />
       <Button kind="plain" label="Restore purchase" testID="restore" onPress={restore} />
+      <SignInButton kind="quiet" testID="paywall-sign-in" label="Already have an account? Sign in" />
       <Waiting label={waiting} />
     </Page>
   );

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { SignInButton } from "../components/account";
 import { ScoreGauge, ScoreParts, StairPicture, StepTable } from "../components/results";
 import { Button, Page, Text } from "../components/ui";
 import { SCORE_CAVEAT } from "../content/score";
@@ -9,7 +10,12 @@ export default function ResultsScreen() {
   return (
     <Page
       title="Your staircase"
-      footer={<Button testID="start-full-plan" label="Start full plan" onPress={() => router.push("/paywall")} />}
+      footer={
+        <>
+          <Button testID="start-full-plan" label="Start full plan" onPress={() => router.push("/paywall")} />
+          <SignInButton small kind="quiet" testID="save-and-sign-in" label="Save and sign in" />
+        </>
+      }
     >
       <ScoreGauge score={score} scoreTestID="results-score" />
       <StairPicture timeline={timeline} quitTestID="results-quit-date" />

@@ -1,12 +1,20 @@
 import { router } from "expo-router";
 import { StorageNotice } from "../components/shell";
+import { SignInButton } from "../components/account";
 import { Button, Page, PageTitle, Text } from "../components/ui";
 import { Descent } from "../components/welcome";
 import { DISCLAIMER } from "../content/disclaimer";
 
 export default function WelcomeScreen() {
   return (
-    <Page footer={<Button testID="welcome-start" label="Start" onPress={() => router.push("/questionnaire")} />}>
+    <Page
+      footer={
+        <>
+          <Button testID="welcome-start" label="Start" onPress={() => router.push("/questionnaire")} />
+          <SignInButton testID="welcome-sign-in" label="Sign in" />
+        </>
+      }
+    >
       <Text variant="capitals" tone="faint">
         Nicotine Quit Planner
       </Text>

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { browserTest } from "../test/browserTest.js";
 import { SMALL_PHONE, drive } from "../test/chromium.js";
-import { answerQuestions } from "../test/journeys.js";
+import { answerQuestions, subscribe } from "../test/journeys.js";
 import { START, logsByCount, sampleLog, subscriberRecords } from "../test/samples.js";
 
 browserTest("a new user gets from Welcome to a logged use that outlives a restart", async (open) => {
@@ -9,8 +9,7 @@ browserTest("a new user gets from Welcome to a logged use that outlives a restar
   await answerQuestions(app);
   await app.reads("results-score", "79");
   await app.reads("results-quit-date", "17 March 2027");
-  await app.tap("start-full-plan");
-  await app.tap("offering-0");
+  await subscribe(app);
   await app.tap("log-button");
   await app.tap("undo");
   await app.reads("ring-value", "0/20");

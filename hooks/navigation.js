@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 
 /** Back where there is somewhere to go back to. A screen opened by a link or an alert falls to Today. */
 export const leaveScreen = () => (router.canGoBack() ? router.back() : router.replace("/"));
@@ -7,4 +7,11 @@ export const leaveScreen = () => (router.canGoBack() ? router.back() : router.re
 export function goHome() {
   if (router.canDismiss()) router.dismissAll();
   router.replace("/");
+}
+
+/** `goHome` for the moment at which a plan arrives, when the screens behind may be closing by themselves. */
+export function useFreshHome() {
+  const navigation = useNavigation();
+  // The navigator stores their closing after the render, which would undo a move made during it.
+  return () => setTimeout(() => navigation.reset({ routes: [{ name: "(tabs)" }] }));
 }

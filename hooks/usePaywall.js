@@ -1,23 +1,28 @@
-import { useEffect, useState } from "react";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../context/services";
 import { purchase, restorePurchase } from "../services/billing/subscription";
+import { selectJoined } from "../storage/accountSelectors";
 import { selectShownTimeline, selectTimeline, selectUnlocked } from "../storage/selectors";
-import { goHome } from "./navigation";
+import { useFreshHome } from "./navigation";
 import { useAskForAlerts } from "./useAlerts";
 
 const NOTHING_TO_RESTORE = "There is no running subscription to restore.";
 
 export function usePaywall() {
-  const { billing, flush } = useServices();
+  const { store, billing, flush } = useServices();
   const dispatch = useDispatch();
   const askForAlerts = useAskForAlerts();
-  const quitDate = useSelector((state) => selectShownTimeline(state).quitDate);
+  const goHome = useFreshHome();
+  const quitDate = useSelector((state) => selectShownTimeline(state)?.quitDate);
   const lapsed = useSelector((state) => selectTimeline(state) !== null && !selectUnlocked(state));
   const [offerings, setOfferings] = useState(null);
   const [loads, setLoads] = useState(0);
   const [waiting, setWaiting] = useState(null);
   const [error, setError] = useState(null);
+  const chosen = useRef(null);
+  const focused = useIsFocused();
 
   useEffect(() => {
     billing.getOfferings().then(setOfferings, () => setOfferings([]));
@@ -38,6 +43,26 @@ export function usePaywall() {
     }
   }
 
+  const startPurchase = ({ productId }) => unlock("Starting your plan", purchase(billing, productId));
+
+  function buy(offering) {
+    if (selectJoined(store.getState())) return startPurchase(offering);
+    chosen.current = offering;
+    router.push("/sign-in?for=purchase");
+  }
+
+  // Back from Sign-in, the purchase carries on, unless the account turned out to have a subscription.
+  const carryOn = useEffectEvent(() => {
+    const offering = chosen.current;
+    chosen.current = null;
+    if (!offering || !selectJoined(store.getState())) return;
+    if (selectUnlocked(store.getState())) goHome();
+    else startPurchase(offering);
+  });
+  useEffect(() => {
+    if (focused) carryOn();
+  }, [focused]);
+
   return {
     offerings,
     quitDate,
@@ -46,7 +71,7 @@ export function usePaywall() {
     error,
     takesMoney: billing.takesMoney,
     reload: () => setLoads(loads + 1),
-    buy: ({ productId }) => unlock("Starting your plan", purchase(billing, productId)),
+    buy,
     restore: () => unlock("Looking for your purchase", restorePurchase(billing)),
   };
 }

@@ -3,18 +3,21 @@ import { createMigrate, persistReducer, persistStore } from "redux-persist";
 import { transact } from "./device/keyValue";
 import { SET_ASIDE_PREFIX } from "./device/setAside";
 import { openTabLink } from "./device/tabLink";
+import { removePrints } from "./derivedPrints";
 import { createDiary } from "./diary/diary";
 import { selectProfile } from "./selectors";
 import { SLICE_PREFIX, SLICE_VERSION, openSliceStorage } from "./sliceStorage";
+import { accountSlice } from "./slices/accountSlice";
 import { alertsSlice } from "./slices/alertsSlice";
 import { clockSlice } from "./slices/clockSlice";
 import { dataSetAside, deviceSlice, onboardingFinished } from "./slices/deviceSlice";
 import { diaryCleared, diarySlice, writeStatusChanged } from "./slices/diarySlice";
 import { everythingErased } from "./slices/erase";
 import { recordsSlice } from "./slices/recordsSlice";
+import { syncSlice } from "./slices/syncSlice";
 
-const STORED_SLICES = [recordsSlice, deviceSlice];
-const LIVE_SLICES = [alertsSlice, clockSlice, diarySlice];
+const STORED_SLICES = [recordsSlice, deviceSlice, accountSlice];
+const LIVE_SLICES = [alertsSlice, clockSlice, diarySlice, syncSlice];
 
 // By the version that each leads to. A change of shape raises SLICE_VERSION and adds its step here.
 const MIGRATIONS = {};
@@ -97,6 +100,7 @@ export async function openStorage() {
     /** Removes all that the user has stored on this device, including anything set aside. */
     async erase() {
       await diary.clear();
+      await removePrints();
       store.dispatch(everythingErased());
       await flush();
       await transact(async (device) =>

@@ -5,6 +5,7 @@ import { chromium } from "playwright-core";
 import { START } from "./samples.js";
 import { startStandIn } from "./standIn.js";
 import { storedEntries } from "./storedData.js";
+import { hasSubscribed, signedInDevice } from "./testAccount.js";
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
@@ -38,6 +39,7 @@ export function drive(page) {
   return {
     page,
     see,
+    shows: (testID) => see(testID).waitFor(),
     tap: (testID) => see(testID).click(),
     type: (testID, text) => see(testID).fill(text),
     /** Waits until the element's whole text is `text`, or matches it. */
@@ -49,17 +51,31 @@ export function drive(page) {
 }
 
 /**
- * Opens the app at `at`, with the clock running on from there, in UTC. Without `records` it is a new install. Other
- * options go to Playwright's context. `errors` collects what the page throws.
+ * Opens the app at `at`, with the clock running on from there, in UTC. Without `records` it is a new install. With
+ * `signedIn` they are on the server too, under `email`. Other options go to Playwright's context.
+ * `errors` collects what the page throws.
  */
 export async function openInBrowser(
   browser,
-  { records, at = `${START}T12:00Z`, path = "/", server, standIn, ...options } = {},
+  {
+    records,
+    at = `${START}T12:00Z`,
+    path = "/",
+    server,
+    standIn,
+    signedIn = hasSubscribed(records),
+    email,
+    ...options
+  } = {},
 ) {
   const backend = server ?? (await startStandIn({ webDir: WEB_DIR, now: at, ...standIn }));
   const context = await browser.newContext({ viewport: PHONE, timezoneId: "UTC", locale: "en-GB", ...options });
   context.setDefaultTimeout(20000);
-  if (records) await seedDevice(context, backend.url, storedEntries(records));
+  if (records) {
+    const { account, session } = signedIn ? await signedInDevice(backend, records, email) : {};
+    const secrets = session ? [["secret:session", session]] : [];
+    await seedDevice(context, backend.url, [...storedEntries(records, account), ...secrets]);
+  }
   await context.clock.install({ time: new Date(at) });
   const page = await context.newPage();
   const errors = [];

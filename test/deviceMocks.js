@@ -13,3 +13,34 @@ jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ currencyCod
 jest.mock("../notifications/createNotifier", () => ({
   createNotifier: require("../notifications/memoryNotifier").createMemoryNotifier,
 }));
+jest.mock("expo-network", () => {
+  const listeners = new Set();
+  let state = { isConnected: true };
+  return {
+    getNetworkStateAsync: async () => state,
+    addNetworkStateListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    mockConnected(isConnected) {
+      state = { isConnected };
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+});
+jest.mock("expo-secure-store", () => {
+  const mockKeychain = new Map();
+  return {
+    mockKeychain,
+    getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void mockKeychain.set(key, value),
+    deleteItemAsync: async (key) => void mockKeychain.delete(key),
+  };
+});
+jest.mock("expo-web-browser", () => ({
+  maybeCompleteAuthSession() {},
+  openAuthSessionAsync: jest.fn(),
+  openBrowserAsync: jest.fn(async () => {}),
+}));
+// Jest has no XMLHttpRequest. Only a test that starts a server gives the app an address to call.
+jest.mock("axios", () => jest.requireActual("../node_modules/axios/dist/node/axios.cjs").create({ proxy: false }));

@@ -6,12 +6,16 @@ import { getMockContext } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { ServiceOverrides } from "../context/services";
 import * as starter from "../services/startApp";
+import { keepTrying, realPause, startServer, stopServers } from "./jestServer";
 import { START } from "./samples";
 import { storedEntries } from "./storedData";
+import { hasSubscribed, signedInDevice } from "./testAccount";
 import { moveToZone } from "./zone";
 
 export { screen };
 
+const { mockConnected } = jest.requireMock("expo-network");
+const { mockKeychain } = jest.requireMock("expo-secure-store");
 const starts = jest.spyOn(starter, "startApp");
 const appStateListeners = new Set();
 let overrides;
@@ -26,15 +30,26 @@ beforeEach(async () => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+  mockConnected(true);
+  mockKeychain.clear();
   await AsyncStorage.clear();
 });
 
 afterEach(async () => {
   if (services) await closeApp();
+  await stopServers();
 });
 
 /** Moves the fake clock on, running the timers and promises that fall due. */
 export const pass = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Waits for a server's answer: runs `check` until it stops throwing, moving the fake clock on by `step` each time. */
+export const until = (check, step = 20) =>
+  keepTrying(check, async () => {
+    await act(() => realPause(5));
+    await pass(step);
+  });
 
 /** `time` is local, such as "2027-01-06T12:00". */
 export const setClock = (time) => jest.setSystemTime(new Date(time));
@@ -51,12 +66,44 @@ async function launch(url) {
   await pass();
 }
 
-/** Without `records` it is a new install. `swap` replaces services. */
-export async function openApp({ at = `${START}T12:00`, records, url = "/", swap = {} } = {}) {
+/** For test/journeys.js: each move waits for its element. */
+function driverFor(server) {
+  const shows = (testID) => until(() => see(testID));
+  return {
+    server,
+    shows,
+    tap: async (testID) => tap(await shows(testID)),
+    type: (testID, text) => shows(testID).then(() => type(testID, text)),
+    /** Airplane mode, off and on. */
+    async setConnected(connected) {
+      await server.set({ offline: !connected });
+      await act(async () => mockConnected(connected));
+    },
+  };
+}
+
+/**
+ * Without `records` it is a new install. `swap` replaces services. `server` is a stand-in, or true to start one:
+ * without it the app has no address and makes no network call. With `signedIn` the records are on the server too.
+ */
+export async function openApp({
+  at = `${START}T12:00`,
+  records,
+  url = "/",
+  swap = {},
+  server,
+  signedIn = hasSubscribed(records),
+} = {}) {
   setClock(at);
-  if (records) await AsyncStorage.multiSet(storedEntries(records));
-  overrides = swap;
+  const backend = server === true ? await startServer({ now: Date.now() }) : server;
+  // A server answers when it will, which may be outside any `act`.
+  if (backend) globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  const { account, session } = signedIn ? await signedInDevice(backend, records) : {};
+  if (session) mockKeychain.set("session", session);
+  if (records) await AsyncStorage.multiSet(storedEntries(records, account));
+  overrides = { apiUrl: backend?.url ?? null, ...swap };
   await launch(url);
+  return driverFor(backend);
 }
 
 /** Stops the app as a kill would: nothing more is written. */

@@ -7,11 +7,12 @@ export const storedSlice = (name, state) => [
 ];
 
 /** The keys and values that a device holds once its user has finished onboarding and made these records. */
-export function storedEntries(records) {
+export function storedEntries(records, account) {
   const days = {};
   for (const record of records.filter(isDated)) (days[filingDayOf(record)] ??= []).push(record);
   return [
     storedSlice("device", { onboarded: true }),
+    ...(account ? [storedSlice("account", account)] : []),
     storedSlice("records", { list: records.filter((record) => !isDated(record)) }),
     ...Object.entries(days).flatMap(([day, own]) => [
       [`day:${day}`, encodeDay(own)],

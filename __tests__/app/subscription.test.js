@@ -16,7 +16,7 @@ import { START, logsByCount, subscriberRecords } from "../../test/samples";
 import { placeInTime } from "../../utils/logs/entries";
 
 const [profile, plan, entitlement] = subscriberRecords();
-const openPaywall = (options) => openApp({ records: [profile], url: "/paywall", ...options });
+const openPaywall = (options) => openApp({ records: [profile], signedIn: true, url: "/paywall", ...options });
 
 async function expire() {
   await act(() => services.store.dispatch(endSubscription(services.billing)));

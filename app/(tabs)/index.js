@@ -1,4 +1,5 @@
 import { ComingBack } from "../../components/comingBack";
+import { PlanKeptNotice } from "../../components/account";
 import { StorageNotice } from "../../components/shell";
 import { Gaps, LogDock, Motivation, Ring, TodayHeader, TodayPreview } from "../../components/today";
 import { TodayGuidance } from "../../components/todayGuidance";
@@ -13,6 +14,7 @@ export default function TodayScreen() {
     <Page inTabs ownScroll testID="today">
       <PageScroll first compact>
         <StorageNotice />
+        <PlanKeptNotice />
         {unlocked ? (
           <>
             <TodayHeader timeline={timeline} />

@@ -1,3 +1,4 @@
+import { AccountGroup } from "../../components/account";
 import {
   AboutGroup,
   AlertsGroup,
@@ -20,6 +21,7 @@ export default function SettingsScreen() {
       <PlanGroup settings={settings} />
       <AlertsGroup settings={settings} />
       <SubscriptionGroup />
+      <AccountGroup />
       <DataGroup />
       <AboutGroup />
     </Page>

@@ -8,7 +8,7 @@ export function DataGroup() {
     <Group title="Your data" footer={<Outcome report={report} error={error} />}>
       <Row
         label="Export data"
-        detail={running ? "Making the file…" : "Everything on this device, as a JSON file"}
+        detail={running ? "Making the file…" : "All of your records, as a JSON file"}
         testID="export-data"
         onPress={start}
       />

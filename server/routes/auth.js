@@ -1,4 +1,5 @@
-import { CODE_LENGTH, EMAIL_LENGTH, EMAIL_PATTERN } from "../../constants/api.js";
+import { CODE_LENGTH } from "../../constants/api.js";
+import { digitsOf, isCode, isEmail } from "../../utils/input/signInForm.js";
 import { plainText } from "../../utils/input/typedText.js";
 import { matching, refined, text } from "../../utils/records/checks.js";
 import { issueCode, spendCode } from "../auth/codes.js";
@@ -8,15 +9,10 @@ import { signIn } from "../auth/signIn.js";
 import { createAnonymousUser } from "../db/users.js";
 import { Refusal, checkedBody } from "../refusal.js";
 
-const digitsOf = (typed) => plainText(typed).replace(/[ -]/g, "");
-
-const isEmail = (address) => address.length <= EMAIL_LENGTH && EMAIL_PATTERN.test(address) && !/\p{C}/u.test(address);
-const isCode = (digits) => digits.length === CODE_LENGTH && /^\d+$/.test(digits);
-
 const EMAIL = {
-  email: refined(text(1000), "an address such as name@example.com", (typed) => isEmail(plainText(typed))),
+  email: refined(text(1000), "an address such as name@example.com", isEmail),
 };
-const CODE = { code: refined(text(100), `${CODE_LENGTH} digits, as text`, (typed) => isCode(digitsOf(typed))) };
+const CODE = { code: refined(text(100), `${CODE_LENGTH} digits, as text`, isCode) };
 const IDENTITY = {
   identityToken: matching(/^\S+$/, "the provider's identity token"),
   nonce: matching(/^.+$/, "the nonce that was given to the provider"),

@@ -1,3 +1,4 @@
+import { selectAwaitingPlan } from "../../storage/accountSelectors";
 import { readTheClock, startPlan } from "../../storage/actions/planActions";
 import { saveRecords } from "../../storage/actions/saveRecords";
 import { selectEntitlement, selectProfile, selectTimeline, selectToday } from "../../storage/selectors";
@@ -15,6 +16,8 @@ const storeEntitlement = (answer) => (dispatch, getState) => {
 
 /** Asks Billing, then starts the plan or accounts for the days that were locked. Resolves to whether access is open. */
 const unlockWith = (ask) => async (dispatch, getState) => {
+  // The account may turn out to have a plan, and a second one would replace it.
+  if (selectAwaitingPlan(getState())) throw new Error("Your account is still being fetched.");
   const before = selectEntitlement(getState());
   const answer = await ask();
   dispatch(readTheClock());

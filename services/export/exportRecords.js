@@ -33,12 +33,12 @@ function undatedRecords(state) {
   ];
 }
 
-/** Saves everything on this device as `{ exportedAt, records }`, one record a line. Resolves to their number. */
-export async function exportRecords({ store, diary }) {
+const linesOf = (records) =>
+  records.filter(({ deleted }) => !deleted).map((record) => JSON.stringify(withoutMark(record)));
+
+async function linesOnDevice({ store, diary }) {
   await diary.flush();
   const state = store.getState();
-  const linesOf = (records) =>
-    records.filter(({ deleted }) => !deleted).map((record) => JSON.stringify(withoutMark(record)));
   const batches = [linesOf(undatedRecords(state))];
   const days = Object.keys(selectSummaries(state)).sort();
   while (days.length > 0) {
@@ -46,8 +46,17 @@ export async function exportRecords({ store, diary }) {
     const read = await diary.read(batch);
     batches.push(...batch.map((day) => linesOf(filedUnder(day, read[day]))));
   }
-  const lines = batches.flat();
+  return batches.flat();
+}
+
+/**
+ * Saves `{ exportedAt, records }`, one record a line: the account's if the server has them all, otherwise this
+ * device's. Resolves to their number.
+ */
+export async function exportRecords(services) {
+  const fromServer = await services.account.exportAll();
+  const lines = fromServer ? linesOf(fromServer.records) : await linesOnDevice(services);
   const text = `{"exportedAt":"${toIso(Date.now())}","records":[\n${lines.join(",\n")}\n]}\n`;
-  await saveFile(`nicotine-quit-planner-${selectToday(state)}.json`, text);
+  await saveFile(`nicotine-quit-planner-${selectToday(services.store.getState())}.json`, text);
   return lines.length;
 }

@@ -1,5 +1,6 @@
 // One day's records as text. Logs share all but four fields with their neighbours, so each is a short row that points
 // to a shared "kind": about 65 bytes a log.
+import { isAwaitingReply } from "../../utils/coach/messages.js";
 import { summarizeLogs } from "../../utils/logs/summary.js";
 import { filedUnder } from "../../utils/records/dated.js";
 import { recordProblem } from "../../utils/records/types.js";
@@ -51,16 +52,18 @@ export function decodeDay(raw) {
   return { records, damaged: records.length < logs.length + others.length };
 }
 
-/** The logs' summary, with counts of the day's chat messages, cravings and records that wait for sync. */
+/** The logs' summary, with counts of the day's chat messages, cravings, and what waits for sync or the coach. */
 export function summarizeDay(day, records) {
   const own = filedUnder(day, records);
   const live = (type) => own.filter((record) => record.type === type && !record.deleted).length;
+  const awaiting = own.filter(isAwaitingReply).length;
   return {
     v: VERSION,
     ...summarizeLogs(day, own),
     chats: live("ChatMessage"),
     cravings: live("CravingEvent"),
     unsent: own.filter((record) => record.unsent).length,
+    ...(awaiting > 0 && { awaiting }),
   };
 }
 

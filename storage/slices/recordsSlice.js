@@ -26,8 +26,11 @@ export const recordsSlice = createSlice({
     recordsPulled: mergeWith(keepPulled),
     recordsSent: mergeWith(keepSent),
     recordsQueued: mergeWith(keepQueued),
+    recordsReplaced(state, { payload: records }) {
+      state.list = records;
+    },
   },
   extraReducers: (builder) => builder.addCase(everythingErased, () => ({ list: [] })),
 });
 
-export const { recordsEdited, recordsPulled, recordsSent, recordsQueued } = recordsSlice.actions;
+export const { recordsEdited, recordsPulled, recordsSent, recordsQueued, recordsReplaced } = recordsSlice.actions;
