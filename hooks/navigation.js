@@ -1,4 +1,5 @@
-import { router, useNavigation } from "expo-router";
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
 
 /** Back where there is somewhere to go back to. A screen opened by a link or an alert falls to Today. */
 export const leaveScreen = () => (router.canGoBack() ? router.back() : router.replace("/"));
@@ -11,7 +12,11 @@ export function goHome() {
 
 /** `goHome` for the moment at which a plan arrives, when the screens behind may be closing by themselves. */
 export function useFreshHome() {
-  const navigation = useNavigation();
-  // The navigator stores their closing after the render, which would undo a move made during it.
-  return () => setTimeout(() => navigation.reset({ routes: [{ name: "(tabs)" }] }));
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    // The router learns which have closed only after the render.
+    const timer = due ? setTimeout(goHome) : undefined;
+    return () => clearTimeout(timer);
+  }, [due]);
+  return () => setDue(true);
 }

@@ -135,6 +135,8 @@ export async function returnToApp(at) {
 export async function tap(target) {
   fireEvent.press(typeof target === "string" ? screen.getByTestId(target) : target);
   await pass();
+  // For a timer that was set by the render just now.
+  await pass(0);
 }
 
 export async function type(testID, text) {

@@ -161,7 +161,7 @@ describe("after a 401", () => {
     await tap("settings-sign-in");
     expect(see("email-input")).toHaveDisplayValue(EMAIL);
     await signIn(app);
-    await until(() => expect(see("sync-status")).toHaveTextContent(/Up to date/));
+    await until(() => expect(see("sync-status")).toHaveTextContent(/up to date/));
     expect(await onServer(app, "UseLog")).toHaveLength(5);
   });
 

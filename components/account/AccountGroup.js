@@ -11,8 +11,7 @@ function SyncRow({ status, account }) {
   const { value, detail } = describeSync(status);
   return (
     <Row
-      label="Sync"
-      value={account.syncing ? "Syncing…" : value}
+      label={account.syncing ? "Syncing…" : `Sync: ${value}`}
       detail={detail}
       testID="sync-status"
       onPress={status.expired ? undefined : account.syncNow}

@@ -12,8 +12,8 @@ export function describeSync({ unsent, refused, problem, expired, joining }) {
   const holdUp = expired ? "Sign in again to carry on." : PROBLEMS[problem];
   const detail = [holdUp, kept].filter(Boolean).join(" ");
   if (unsent > 0) return { value: `${formatCount(unsent, "change")} waiting`, detail };
-  if (holdUp) return { value: "Paused", detail };
-  return { value: joining ? "Fetching…" : "Up to date", detail };
+  if (holdUp) return { value: "paused", detail };
+  return { value: joining ? "fetching…" : "up to date", detail };
 }
 
 /** What erasing this device would lose, or null if the server has it all. */
