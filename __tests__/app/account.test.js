@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { saveFile } from "../../services/export/saveFile";
+import { startServer } from "../../test/jestServer";
 import { answerQuestions, signIn, subscribe } from "../../test/journeys";
 import {
   goTo,
@@ -64,6 +65,13 @@ describe("signing in", () => {
     expect(await onServer(app, "Step")).toHaveLength(11);
     expect(screen.queryByTestId("plan-kept")).toBeNull();
     expect(await deviceText()).not.toContain(token);
+  });
+
+  test("a provider's button shows only when the server names it for this platform", async () => {
+    const env = { GOOGLE_IOS_CLIENT_ID: "ios-client" };
+    const app = await openApp({ server: await startServer({ env }), url: "/sign-in" });
+    await app.shows("sign-in-google");
+    expect(screen.queryByTestId("sign-in-apple")).toBeNull();
   });
 
   test("closing Sign-in buys nothing, even on signing in later", async () => {
