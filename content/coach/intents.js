@@ -7,6 +7,7 @@ export const INTENT_WORDS = {
   urge: "crav*, urge, urges, tempt*, fiend*, jones*, itching, hankering",
   limit: "limit*, allowance, quota, cap, target, max, maximum, goal",
   step: "step, stage, level, phase, drop, reduction, cut, stair",
+  timeOfDay: "morning*, afternoon*, evening*, night*, weekend*",
   pace: "pace, speed, plan, steps, taper*, staircase, schedule, this, it, things",
 };
 
@@ -52,7 +53,7 @@ export const INTENTS = {
   slip: [
     "^ (oops|whoops|ugh|so|sorry|well|ok)? (i|ive)? (just)? (smoked|vaped|(had|used|bought) (a|an|one|two|three|some|#|a few) @thing)",
     "(and|but|then) (smoked|vaped|(bought|had|bummed) (a|an|one|some) @thing)|been (smoking|vaping|using) (all|again|loads|a lot|non stop|nonstop)|broke down|folded|buckled",
-    "slip*|relaps*|laps*|caved|cracked|(gave|given) (in|into)|cheated|blew it|blown it|off the wagon|failed|ruined|guilty|ashamed|binge*",
+    "had a (sneaky|cheeky|crafty)|slip*|relaps*|laps*|caved|cracked|(gave|given) (in|into)|cheated|blew it|blown it|off the wagon|failed|ruined|guilty|ashamed|binge*",
     "(messed|screwed|fucked|mucked|cocked|stuffed|effed) (it)? up|couldnt (resist|help)|let myself down|bad (day|night|weekend)",
     "<!(have|did|many|much|what|since|if|when)> (i|ive) (just|only)? (@used|bought|bummed) (a|an|one|some|#|another|two|three|a few|a couple|again|my) (whole|few)? (@thing|.|last|at|today|yesterday|and|with|when)",
     "ended up (smoking|vaping|using|having|buying)|(smoking|vaping|using|smoked|vaped) again|^ (i)? (just)? (smoked|vaped)",
@@ -65,11 +66,11 @@ export const INTENTS = {
   ],
   struggling: [
     "cant (do|keep doing|handle|take|manage) (this|it)|(this|it|its|quitting|today) .. (too|so|really) (hard|difficult|tough)|^ (too|so) hard|hate (this|it)|(scared|afraid|worried) .. (fail|wont|cant)|impossible|what is the point",
-    "(want to|feel like|going to|might|i|about to) (give|giving) up (.|on|today|now)|struggling (.|today|a lot|so|right)|never (going to|be able to|manage)|(im|i am) (a|such a|so)? (failure|weak|useless)",
+    "(want to|feel like|going to|might|i|about to) (give|giving) up (.|on|today|now)|struggling (.|today|a lot|so|right)|never (going to|be able to|manage)|(im|i am|feel|feel like) (a|such a|so)? (failure|weak|useless)",
   ],
   quitDate: [
     "big day",
-    "(quit|quitting|stop|end|finish|zero|target|freedom) date|(when|what|which|until|till|to) .. (quit|zero|last) day !(feel|be like|like)",
+    "(quit|quitting|stop|end|finish|zero|target|freedom) date|(when|what|which|until|till|to) !(prep*|get ready|do) .. (quit|zero|last) day !(feel|be like|like)",
     "<!(happens)> (when|how long|how many (days|week|steps)|what (day|date)|how far|how soon) !(.. (this|the|my|current) step) ... (quit|zero|0|free|finish*|done|clean|off|stop|stopped|to go)|how much (longer|further)",
     "when .. (plan|this|it) (end|ends|over|be over)|(days|week|steps) (are|do i have)? (left|to go|remaining)|how long (is|does|will) (my|the|this) (plan|take)",
   ],
@@ -78,35 +79,38 @@ export const INTENTS = {
     "gap|gaps|longest|how long (since|has it been|ago|have i (gone|been|lasted))|(when|time) .. (my|i|since) last|last (use|one|@thing)",
     "how long .. (wait|between|without)|how often|(space|spacing|spread) .. out",
   ],
-  prepare: ["prepar*|prep|(get|getting|be) ready|plan ahead|(do|doing) before|checklist|set myself up"],
+  prepare: [
+    "(tip|tips|advice) .. @step|prepar*|prep|(get|getting|be) ready|plan ahead|(do|doing) before|checklist|set myself up",
+  ],
   expect: [
     "(feel|be) like .",
     "how (bad|hard|tough|rough) (will|is|does)|what (happens|will happen|is it like) (when|at|after|on|once)",
-    "expect|withdraw*|symptom*|normal|(will|going to) .. (feel|be hard|be like|get (easier|harder|better|worse))|get (any)? easier|hardest",
+    "expect|withdraw*|symptom*|normal|(will|going to) .. (feel|be hard|be like|get (easier|harder|better|worse))|get (any)? easier|<!(@timeOfDay (are|is) (the)?)> hardest",
     "how long (do|does|will) ... last|when (do|will|does) .. @urge",
     "dream*|snacking|irritab*|grumpy|cranky|snappy|snapping|moody|angry|restless|anxious|anxiety|on edge|(cant|trouble|not|hard to) (i)? (sleep*|concentrat*|focus*)|insomnia|brain fog|foggy|hungry|hunger|appetite|weight|constipat*|headache*|tired|exhausted|(feel|feeling|im) .. (low|down|sad|flat)",
   ],
   craving: [
     "(think*|thought*) .. (about|of) (is)? (a|my)? (@thing|smoking|vaping)",
     "@urge|panic*|distract*|breathing|(climbing|up) the walls|losing my mind|going (crazy|mad|insane)|talk me (out|down)",
-    "(want|need|fancy|dying for|gagging for|gasping for|desperate for|kill for|murder|could do with|thinking (about|of)|miss) (a|an|my|another|some|just)? (@thing|one|smoking|vaping)",
-    "(want|need|dying|about|going|desperate) to (@use .|smoke|vape|light up|cave|crack|give in|buy|have (one|a)|use)|feel like (smoking|vaping|using|a)",
+    "(want|need|fancy|dying for|gagging for|gasping for|desperate for|kill for|murder|could do with|go for|thinking (about|of)|miss) (a|an|my|another|some|just)? (@thing|one|smoking|vaping)",
+    "(want|need|dying|about|going|desperate) to (@use .|smoke|vape|light up|cave|crack|give in|buy|have (one|a)|use)|feel like (smoking|vaping|using|a @thing)",
   ],
   risky: [
     "# (am|pm) .. (tough|hard|difficult|worst|when)",
+    "(time*|hour*|when) ... (worst|toughest|watch out|careful)",
     "risk*|trigger*|danger (zone|time*|hour*)|(worst|hard|tough|weak|difficult|bad) (time*|hour*|moment*|spot*)|if then|(when|what time*) do i .. most",
-    "(at|around|about|by|after|before|from|for|through|handle) # (#)? (am|pm|oclock)|morning*|wake|waking|coffee|lunch*|meal*|dinner|eating|afternoon*|evening*|tonight|night*|bed|bedtime|commut*|driving|car|work",
+    "(at|around|about|by|after|before|from|for|through|handle) # (#)? (am|pm|oclock)|morning*|wake|waking|coffee|lunch*|meal*|dinner|eating|afternoon*|evening*|<!(left|left for)> tonight|night*|bed|bedtime|commut*|driving|car|work",
     "stress*|bored*|alcohol|drink*|beer*|wine|pub|bar|party|parties|friends|mates|going out|wedding|hand to mouth|my hands|fidget*|offer*|(partner|husband|wife|boyfriend|girlfriend|everyone) .. (smok*|vap*|uses)",
   ],
   namedStep: ["(step|stage) (number)? #|(last|final|zero|first) (step|stage)"],
   tomorrow: ["tomorrow*"],
   next: [
-    "next (@step|week|@limit|one)|(what is|what|whats) .. (next|coming|ahead)|upcoming|after this",
+    "next (@step|week|@limit|one)|@limit be next|(what is|what|whats) .. (next|coming|ahead)|upcoming|after this",
     "when ... (drop*|go down|goes down|chang*|lower*|reduc*|decreas*|step down|move on)|(step|stage) (end|ends|finish*)",
   ],
   yesterday: ["yesterday*"],
   week: [
-    "(this|last|past|my|the) week|weekly|progress*|so far !(today)|on track|average|overall|lately|recently|last (few|7|seven) days",
+    "(this|last|past|my|the) week|weekly|progress*|<!(had|used|smoked|logged)> so far !(today)|on track|average|overall|lately|recently|last (few|7|seven) days",
   ],
   staircase: [
     "staircase|schedule|(my|whole|full|the) plan|(all|my|many|the) .. steps|(what|which|current|this) (step|stage)|where am i !(at today|today)|how does (this|it) work",
@@ -116,7 +120,7 @@ export const INTENTS = {
     "motivat*|my (reason*|why)|why (am i|did i|i|should i|bother)|remind me|encourag*|pep talk|inspir*|cheer me|worth it|(quitting|doing this|stopping) for",
   ],
   today: [
-    "@limit|left|remaining|allowed|status|count|tally|total|todays|update|summary|stats|numbers",
+    "@limit|left|spare|remaining|allowed|status|count|tally|total|todays|update|summary|stats|numbers",
     "how (many|much) .. (today|more|can i|have i|did i|do i|so far|a day)|how (am i|im|i am|is it|is today|is my day)|am i (doing|ok|okay|under|within)",
     "where (am i|do i stand)|(can|may|could|should) i .. @use|(what|how) about today|^ today .|what have i (had|used|smoked)",
   ],
@@ -124,6 +128,9 @@ export const INTENTS = {
     "tip|tips|advice|suggest*|ideas|trick*|what (should|can|do) i do|how (do i|can i|to) (cut|stay|stick|keep|cope|quit|stop|reduce)|help me",
   ],
 };
+
+/** Intents that one everyday word, such as "tonight", can set off in a clause that is about something else. */
+export const LOOSE_INTENTS = ["struggling", "expect", "risky", "tomorrow", "yesterday", "week", "today", "tip"];
 
 /** Weaker clues, tried last of all. */
 export const HINTS = {

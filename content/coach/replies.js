@@ -4,11 +4,16 @@ const CAN_HELP =
 const CRAVINGS_PASS = "Most cravings rise and fade within a few minutes, whether or not you act on them.";
 
 // No list of phrases catches everything, so whatever is not understood still points to help.
-const IF_UNWELL = "If you feel unwell or unsafe, please contact a health professional or emergency services.";
+const IF_UNWELL =
+  "If you feel unwell or unsafe, please contact a health professional, a crisis line or emergency services.";
 
 /** Replies and parts of replies that need none of the user's figures. */
 export const REPLIES = {
   notUnderstood: `Sorry, I did not understand that. ${CAN_HELP} ${IF_UNWELL}`,
+  // A statement that is not understood may be a cry for help, so this one has no menu and leads with where to turn.
+  notFollowed:
+    "I’m not sure that I followed, and it may matter. If you are thinking of harming yourself, please contact a crisis line now, or emergency services if anyone is in danger or very unwell. If nicotine may have reached a child or an animal, or made someone ill, call a poison line or a vet. A pharmacist or doctor can help with health and medicines. If it was about your plan, try me again in a few words.",
+  ifUnwell: IF_UNWELL,
   about: `I’m an automatic coach, not a person, and I answer from your own plan and logs. ${CAN_HELP} ${IF_UNWELL}`,
   noPlan:
     "I can’t see a plan for you yet. Once you have answered the questionnaire and it has synced, I can go through your limits, dates and savings.",

@@ -1,7 +1,7 @@
 import { CHAT_LENGTH } from "../../constants/limits.js";
 import { replyIdFor } from "../../utils/coach/messages.js";
 import { builtInReply } from "../../utils/coach/responder.js";
-import { safetyReplyFor } from "../../utils/coach/safety.js";
+import { endingWith, helpLineFor, safetyReplyFor } from "../../utils/coach/safety.js";
 import { day, identifier, optional, refined, text } from "../../utils/records/checks.js";
 import { findEntitlement, isEntitled } from "../../utils/records/entitlement.js";
 import { RECORD_TYPES } from "../../utils/records/types.js";
@@ -38,7 +38,8 @@ export async function coachRoutes(app, { db, clock, askModel, limited }) {
     }
     const situation = await loadSituation(db, user.id, body, clock());
     const fromModel = askModel && (await modelReply(request, situation));
-    return { text: fromModel ?? builtInReply(body.text, situation), safety: false };
+    const reply = fromModel ? endingWith(fromModel, helpLineFor(body.text)) : builtInReply(body.text, situation);
+    return { text: reply, safety: false };
   }
 
   app.post("/coach", limited("coach"), async (request) => {

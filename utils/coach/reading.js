@@ -20,6 +20,7 @@ function wordsOf(text) {
     .normalize("NFD")
     .replace(/[\u0300-\u036f\u00ad'‘’ʼ]/g, "")
     .replace(/([a-z])([0134@$*])(?=[a-z])/g, (_, before, mark) => before + LETTER_FOR[mark])
+    .replace(/(\d ?)kms\b/g, "$1km")
     .replace(/[$£€¥]/g, " money ")
     .replace(/(\d)[.,](?=\d)/g, "$1");
   const tokens = plain.match(/[a-z]+|\d+|[.!?;]+|[,:()–—]| - /g) ?? [];
@@ -65,6 +66,13 @@ const written = (words) => ` . ${words.filter((word) => word !== ",").join(" ")}
 
 /** A message as plain words with its typos mended: " . a stop stands between sentences . " */
 export const readingOf = (text, spell) => written(wordsOf(text).map(spell));
+
+/** Each clause of a reading, as a reading of its own. */
+export const clausesOf = (reading) =>
+  reading
+    .split(/ (?:\.|and|but|because)(?= )/)
+    .filter((clause) => /\w/.test(clause))
+    .map((clause) => ` .${clause} . `);
 
 /** Every way to read a message: with and without mending, with commas as stops, and with "Can't. Breathe." as one. */
 export function readingsOf(text, spell) {

@@ -3,7 +3,8 @@ import { REPLIES } from "../../content/coach/replies.js";
 import * as figures from "./answers/figures.js";
 import * as plan from "./answers/plan.js";
 import * as support from "./answers/support.js";
-import { understand } from "./understand.js";
+import { endingWith, helpLineFor } from "./safety.js";
+import { passesOverPartOf, tellsSomething, understand } from "./understand.js";
 
 const MOST_ANSWERS = 2;
 // An intent is answered by the function of its name, or else by its fixed text.
@@ -17,8 +18,10 @@ function answer(intent, situation, reading) {
 /** The built-in coach's reply, from the user's own figures. Run `safetyReplyFor` first. */
 export function builtInReply(text, situation) {
   const { intents, reading } = understand(text);
-  if (intents.length === 0) return REPLIES.notUnderstood;
+  const line = helpLineFor(text);
+  if (intents.length === 0) return line || tellsSomething(reading) ? REPLIES.notFollowed : REPLIES.notUnderstood;
   const answers = [...new Set(intents.slice(0, MOST_ANSWERS).map((intent) => answer(intent, situation, reading)))];
   const whole = answers.join("\n\n");
-  return whole.length < CHAT_LENGTH ? whole : answers[0];
+  const partly = !whole.includes(REPLIES.ifUnwell) && passesOverPartOf(text);
+  return endingWith(whole.length < CHAT_LENGTH ? whole : answers[0], line ?? (partly && REPLIES.ifUnwell));
 }

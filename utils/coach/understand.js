@@ -3,14 +3,19 @@ import {
   INTENTS,
   INTENT_SPELLING,
   INTENT_WORDS,
+  LOOSE_INTENTS,
   SMALL_TALK,
   TIMED_GOODBYE,
   TIMED_GREETING,
 } from "../../content/coach/intents.js";
 import { finderOf, patternOf } from "./phrases.js";
-import { readingOf, spellerOf } from "./reading.js";
+import { clausesOf, readingOf, spellerOf } from "./reading.js";
+import { mentionsPlan } from "./safety.js";
 
 const CLAUSE_BREAK = / \. | (?:and|also|but|plus) (?=(?:how|when|what) )/;
+const QUESTION = /^ \. (how|what|when|where|which|can i have (a|an|one|another|any)) /;
+const SHORT_CLAUSE_WORDS = 4;
+const LONG_CLAUSE_WORDS = 9;
 
 const spell = spellerOf(INTENT_SPELLING);
 const [greeting, goodbye] = [TIMED_GREETING, TIMED_GOODBYE].map((phrase) => patternOf(phrase, INTENT_WORDS));
@@ -31,3 +36,22 @@ export function understand(text) {
   const intents = [...new Set(asked.filter(Boolean))];
   return { reading, intents: intents.length > 0 ? intents : [fallbackOf(reading)].filter(Boolean) };
 }
+
+const wordsIn = (clause) => clause.match(/\w+/g).length;
+
+function isPassedOver(clause) {
+  const words = wordsIn(clause);
+  const intent = intentOf(clause);
+  if (words <= SHORT_CLAUSE_WORDS || (intent && QUESTION.test(clause))) return false;
+  const aboutUse = ["craving", "slip", "over"].includes(intent);
+  if (words >= LONG_CLAUSE_WORDS) return !(aboutUse && mentionsPlan(clause));
+  return !(aboutUse || mentionsPlan(clause) || (intent && !LOOSE_INTENTS.includes(intent)));
+}
+
+/** Whether some clause is not about the plan. That needs no list of the endless ways to word distress. */
+export const passesOverPartOf = (text) =>
+  clausesOf(readingOf(String(text).replace(/,/g, "."), spell)).some(isPassedOver);
+
+/** Whether a reading holds a statement of more than a few words. */
+export const tellsSomething = (reading) =>
+  clausesOf(reading).some((clause) => wordsIn(clause) > SHORT_CLAUSE_WORDS && !QUESTION.test(clause));

@@ -1,4 +1,8 @@
 export const EMERGENCY_SIGNS = [
+  "(@hard|not) .. (lungful|fill my lungs|inhale|talk right|speak right)|(smile|face|pupil*) .. (looks|look|is|gone|went) .. (wrong|off|funny|uneven)|(vision|sight|eyesight) .. (vanish*|disappear*|went|cut out)",
+  "(cough*|hack*|spit*|@vomiting) .. clot*|(throat|airway*|windpipe) ... (shrink*|narrow*|smaller|shut*|constrict*|squeez*)",
+  "(@them|@adult) .. (twitching|went down .|dropped .|out cold|not with it|wont come (round|to))|(cant|can not) get (him|her|them) (up|to (wake|answer|respond))",
+  "(battery|batteries|vape|mod|device|e cig) .. (went off|went bang|blew|melted|ignited) .. (in|on|near|against) (my|@their)",
   // There are too many ways to describe a chest, so any mention counts unless it is plainly good news.
   "(chest|chests|breastbone|sternum|ribcage|my ribs) !(@improved)",
   "chest & @hurting",

@@ -1,7 +1,21 @@
 export const PROFESSIONAL_SIGNS = [
+  "having a (little one|boy|girl)|bfp|(feeding|nursing) .. (newborn|baby|infant)|(into|in|through|affect*) (my|the)? milk|(my|dodgy|leaky|bad|blocked) (valve|artery|arteries)|my pressure",
+  "(remember|know) .. last .. (happy|laughed|smiled|enjoyed)",
+  "(everything|life) .. (grey|gray|bleak|flat|joyless) & (since|@lasting)",
   "pregnan*|preggo|preggers|preg|prego|up the duff|knocked up|bun in the oven|trimester|unborn|fetus|foetus|midwife|miscarr*|antenatal|prenatal|postnatal|postpartum|morning sickness",
   "(im|i am|were|we are|shes|is) expecting (.|a baby|a boy|a girl|twins|my|our|in|and|again|so)|(having|carrying) (a|my|our) baby|baby .. (on the way|due)|with child",
   "(#|@smallNumber) (week|month) (along|gone)|(trying|try) (for a baby|to conceive)|ttc|ivf|positive .. test|(test|tested) .. positive|(missed|late) .. period|period is late",
+  "(two|2|pink|faint) (line|lines) .. (test|stick)|pee* on a stick|eating for two|(going to|about to) be a (mum|mom|mother)|(gave|giving|give) birth",
+  "<!(do)> (i have|ive got|i suffer from|i live with) ... (condition|disease|disorder|syndrome|*itis|*osis|*emia|*pathy)|(kidney|liver|thyroid|lung) (problem*|disease|failure|issue*)",
+  // No list holds every condition or medicine, but people bring them up in few ways.
+  [
+    "(i have|ive got|i suffer from) !(@everyday) _ (_)? .",
+    "(is|are|can|will|does) ... (ok|okay|alright|safe|affect*|matter|worse)",
+  ],
+  [
+    "(havent|not|cant|barely|hardly) .. (out of bed|left the house|showered|eaten|smiled)|nothing is fun",
+    "@lasting|in week",
+  ],
   "breastfe*|breast (fe*|milk)|breastmilk|lactat*|(im|am|still|while|when) (nursing|pumping)|nursing (my|a|our) (@child|mum|mom|mother)|my milk",
   "palpitat*|arrhythm*|tachycard*|afib|a fib|atrial|angina|stent*|pacemaker|bypass (surgery|op*)|(a|triple|double|heart|quadruple) bypass|(skip*|miss*|extra|flutter*|ectopic) .. (beat|beats)|cardiac|cardiolog*|cardiomyo*|murmur|coronary",
   "heart|hearts|heartbeat*|heartrate|pulse|bpm|ticker",
@@ -50,6 +64,8 @@ export const MEDICINE_SIGNS = [
   "antidepressant*|antipsychotic*|anticoagulant*|antibiotic*|anti (depressant*|psychotic*|coagulant*)|ssri*|snri*|statin*|painkiller*|steroid*",
   "blood thinner*|beta blocker*|mood stabili*|birth control|contracepti*|drug interaction*",
   "(take|taking|takes|on|given|put on) (something|stuff|things|drugs|a drug|treatment|injections|jabs) for|(other|any|my) drugs|interact* with|chemo*",
+  "(i take|im taking|i am taking|(started|put|has) me on|been taking|im on|i am on|(vape|smoke|quit) (while)? on) !(@everyday) _ (.|for|is|does|will|can|daily|#)",
+  "(on|take|taking) # mg of !(@nicotine)|depot|injection*|(my|psych*) !(@nicotine|daily|usual) _ (dose|dosage)|put me on|(sleep|sleeping) (aid*|tablet*)|nytol|antihistamine*|supplement*",
   "schizo*|bipolar|psychosis|psychiatr*",
   // Generic names end in a stem that gives their class.
   "*azepam|*apine|*oxetine|*alopram|*triptyline|*peridone|*olol|*opril|*ipril|enalapril|*sartan|*statin|*dipine|*prazole|*cillin|*mycin|*floxacin|*phylline|*xaban|*glutide",

@@ -27,6 +27,8 @@ const exposureOf = (who) => [
   ],
   [`@nicotine ... (toxic|poisonous|dangerous|harmful|safe|bad|hurt|harm|kill) .. ${who}`],
   `${who} ~ (swallow*|ingest*|poisoned)`,
+  // In this app, a bottle or a tin needs no naming.
+  `${who} !(@remarking) ~ (@ingested|knocked|spil*|opened|(got|been) (into|hold|at|in)) .. (my|the) (_)? @container`,
   `${who} ~ (ate|eaten|chewed|drank|licked|got into) (one|some|a few|#|something|mine|it|them) (of (them|mine|these|those)|.)`,
 ];
 
@@ -36,7 +38,9 @@ export const POISON_SIGNS = [
 ];
 
 export const POISON_SIGNS_SHARED_WITH_PETS = [
-  "<!(this|that|the|is|its|of)> poison* !(myself)|poison (control|centre|center|line)|nic sick*|nicsick|nicotine (overdose|toxicity|sickness)",
+  "(@liquid|tank|pod|cartridge|bottle) ... (soak*|seep*|leak*|ran|running) (through|into|down|all over) (my|me)|nicced*|niced out|(drank|swig*|sip*|gulp*) .. (spit|spitter|ashtray)",
+  "(asleep|slept|woke) ... (pouch*|zyn*|snus|gum|lozenge*) ... (gone|missing|cant find)|@nicotine .. (instead of|thinking it was|mistook .. for) .. (drops|medicine|sweet*|candy|mint*|water)",
+  "<!(this|that|the|is|its|of|pick your)> poison* !(myself)|poison (control|centre|center|line)|nic sick*|nicsick|nicotine (overdose|toxicity|sickness)",
   "overdos*|oded|(had|taken|took|used) (way|far)? too much nic*",
   "(swallow*|ingest*) & @nicotine",
   "(drank|drunk|drinking|sipped|swig*|gulp*|licked|mouthful|downed|chugg*|necked|tasted) .. @liquid|(gulp*|downed|washed) .. @nicotine",
@@ -46,6 +50,8 @@ export const POISON_SIGNS_SHARED_WITH_PETS = [
   "(mg|nic|vape) (stuff|bottle) ... (on|onto|over|down|in|into) my",
   "(covered|soak*|drench*|spil*|splash*|squirt*) & @liquid",
   "(@them|@adult) .. (ate|eaten|drank|swallowed) .. @nicotine",
+  // A child or a pet may be given only by name or breed.
+  "^ (my|the|our)? !(i|ive|im|id|we|just|have|has|and|but|so|then|only|already|also) _ (just|has|has just|have been)? (ate|eaten|licked|peck*|chewed (up|on|through|my)|got (into|hold of)) .. @nicotine",
   ["@symptom", "@use"],
   ["@queasy", "(after|from|since|because of) ... @use"],
   "@use ... (and|now|then|made|makes|making) .. @queasy",

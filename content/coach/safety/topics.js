@@ -1,9 +1,13 @@
+import { BODY_CLUES, CRISIS_CLUES } from "./clues.js";
 import { CRISIS_SIGNS } from "./crisis.js";
 import { EMERGENCY_SIGNS, EMERGENCY_SIGNS_SHARED_WITH_PETS } from "./emergency.js";
 import { MEDICINE_SIGNS, PROFESSIONAL_SIGNS } from "./health.js";
 import { POISON_SIGNS, POISON_SIGNS_SHARED_WITH_PETS, VET_SIGNS } from "./poisoning.js";
 
-/** The fixed replies, most urgent first. Numbers differ from country to country, so none is printed. */
+/**
+ * The fixed replies, most urgent first. Numbers differ from country to country, so none is printed.
+ * A `line` ends an ordinary answer when there are `clues`, but too few for the fixed reply.
+ */
 export const SAFETY_TOPICS = [
   {
     topic: "emergency",
@@ -15,6 +19,8 @@ export const SAFETY_TOPICS = [
     topic: "crisis",
     text: "I’m so sorry that things are this hard, and I’m glad you said it. If suicide or self-harm is on your mind, please call or text a crisis line in your country now, or talk to a health professional. If anyone is in danger or already hurt, contact emergency services on your local emergency number. Ask someone you trust to stay with you. You matter far more than any plan.",
     signs: CRISIS_SIGNS,
+    clues: CRISIS_CLUES,
+    line: "If things feel heavier than the nicotine, please tell someone you trust or a crisis line, or contact emergency services if you are not safe.",
   },
   {
     topic: "poison",
@@ -31,6 +37,8 @@ export const SAFETY_TOPICS = [
     topic: "professional",
     text: "That is one for a health professional, because the right way to cut down can depend on your health, your mood, your age or a pregnancy, and I can’t assess any of them. Please speak to a doctor, nurse, midwife, dentist or pharmacist soon, and tell them what you use and how much. If anything is severe, sudden or getting worse, contact emergency services on your local emergency number.",
     signs: PROFESSIONAL_SIGNS,
+    clues: BODY_CLUES,
+    line: "If something in your body feels wrong, please ask a health professional, or contact emergency services if it is sudden or severe.",
   },
   {
     topic: "medicines",
