@@ -1,5 +1,5 @@
 // What people commonly notice: `[condition, what, detail, how long]`. A step shows one entry from each list that has
-// any to fit, and steps that share a stage take turns through the entries.
+// any to fit: the first that its plan has not had or, with `reuse`, the one that it had longest ago.
 
 const THE_CUT = [
   [
@@ -9,22 +9,40 @@ const THE_CUT = [
     "This whole step",
   ],
   [
-    "zero",
+    "zero lowStart",
+    "Cravings at the old moments",
+    "From a small amount, they tend to come with your usual cues rather than all day. Each passes in minutes.",
+    "Strongest for 2 to 3 days",
+  ],
+  [
+    "zero !lowStart",
     "Frequent cravings",
-    "They can start within hours. Each passes in minutes, and they soon come further apart.",
+    "The first may come only hours in. Each passes in minutes, and they soon come further apart.",
     "Most frequent for 2 to 3 days",
   ],
   [
     "!baseline !zero smallCut",
     "A nudge at the old times",
-    "A cut of this size tends to feel like something forgotten more than like withdrawal.",
+    "A cut of this size tends to feel less like withdrawal than like having forgotten something.",
     "A few minutes each time",
   ],
   [
-    "!baseline !zero smallCut",
+    "!baseline !zero smallCut !pastPack",
     "Watching the clock",
     "The end of each gap can drag until the new spacing becomes your usual one.",
     "The first few days",
+  ],
+  [
+    "!baseline !zero smallCut",
+    "Running short late on",
+    "A small cut is easy to ignore until the end of the day. Make it early on, and the rest feels as usual.",
+    "The first few days",
+  ],
+  [
+    "early smallCut",
+    "Hardly any difference",
+    "Some cuts slip by unnoticed. That is the plan working, and no reason to stop logging.",
+    "Often the whole step",
   ],
   [
     "!baseline !zero !smallCut !bigCut",
@@ -39,30 +57,42 @@ const THE_CUT = [
     "The first few days",
   ],
   [
+    "!baseline !zero !smallCut !bigCut",
+    "A harder second day",
+    "Resolve carries the first day, and the cut can catch up with you after it. Keep that day light.",
+    "Eases within a few days",
+  ],
+  [
     "!baseline !zero bigCut !light",
     "A taste of withdrawal",
-    "With {share} gone at once, you may be irritable or foggy. It is a sign of adjusting.",
+    "With {share} gone at once, you may be irritable or foggy. That is common, and it eases.",
     "Usually a few days",
   ],
   [
-    "!baseline !zero bigCut !light",
+    "!baseline !zero bigCut handful !single",
     "Long gaps, louder urges",
-    "An urge can come and go more than once before the next {use}. Each is its own short wave.",
+    "An urge can come and go more than once before the next {use}. Take each on its own: it passes in minutes.",
     "Minutes each, for a few days",
   ],
   [
-    "!baseline !zero bigCut light",
+    "!baseline !zero bigCut",
     "A hole in the routine",
-    "Losing {share} is noticeable, though at your level it may be the moment that you miss most.",
+    "A cut of {share} empties a familiar part of the day. You may miss the moment as much as the nicotine.",
+    "Usually a few days",
+  ],
+  [
+    "!baseline !zero bigCut",
+    "Feeling on edge",
+    "A big cut can leave you tense or fidgety. A short walk or a few slow breaths takes the edge off.",
     "Usually a few days",
   ],
 ];
 
 const THE_PLACE = [
   [
-    "baseline",
+    "baseline !beforeZero",
     "A different number from your guess",
-    "Counting often turns up more than people expect, or fewer. Either is useful to know.",
+    "Your log may come out above or below the amount that you gave. Either is useful to know.",
     "Clear after about 3 days",
   ],
   [
@@ -79,7 +109,7 @@ const THE_PLACE = [
   ],
   ["early", "Uneven days", "One day is easy and the next is not, often because of sleep or stress.", "A day at a time"],
   [
-    "early",
+    "early smallCut",
     "Wanting to skip ahead",
     "If it feels easy, enjoy it. Staying under the limit is always allowed.",
     "While the cuts are small",
@@ -87,7 +117,7 @@ const THE_PLACE = [
   [
     "halfway",
     "The novelty wearing off",
-    "The start is behind you and the end isn’t close. A flat patch here is ordinary.",
+    "The start is behind you and zero is still ahead. A flat patch here is ordinary.",
     "Comes and goes",
   ],
   [
@@ -103,7 +133,7 @@ const THE_PLACE = [
     "Can carry on past quit day",
   ],
   [
-    "late",
+    "late handful !single",
     "Each one matters more",
     "With few left, you may look forward to them more. That doesn’t mean that you are going backwards.",
     "Until zero",
@@ -115,10 +145,22 @@ const THE_PLACE = [
     "A few days after the cut",
   ],
   [
-    "late",
+    "late handful",
     "Hours when you forget",
     "You may look up and find that you haven’t thought about it for a while.",
     "More often from here",
+  ],
+  [
+    "late",
+    "Broken sleep",
+    "Some people wake more, or dream more, as nicotine falls. A calm last hour before bed helps.",
+    "A few nights after the cut",
+  ],
+  [
+    "late",
+    "Second thoughts",
+    "You may wonder whether this much less is enough. The thought is ordinary, and your reasons are the answer to it.",
+    "Comes and goes",
   ],
   [
     "beforeZero",
@@ -138,13 +180,13 @@ const THE_PRODUCT = [
   [
     "baseline lowStart",
     "No two days alike",
-    "You may have none one day and several the next. Log it as it comes.",
+    "On a small amount, company or a bad day can double it. Log it as it comes.",
     "This whole step",
   ],
   [
-    "halfway|late tobacco !few",
+    "halfway|late tobacco handful !single",
     "Wanting two in a row",
-    "After a long gap, one {use} may not feel like enough. Give it ten minutes to register.",
+    "After a long gap, one {use} may not feel like enough. Get up and do something for ten minutes.",
     "At the end of long gaps",
   ],
   [
@@ -173,14 +215,14 @@ const THE_PRODUCT = [
   ],
   [
     "baseline lip|medicine !lowStart",
-    "Forgetting that one is in",
-    "It can sit in your mouth through anything. Add any that you miss in the Day log.",
+    "Some go unnoticed",
+    "A {use} can go in while your mind is on something else. Add any that you miss in the Day log.",
     "Until logging is a habit",
   ],
   [
     "!baseline !zero tobacco",
     "Puffing harder",
-    "The body tries to get the same nicotine from fewer {many}. Catch it, and ease off.",
+    "The body tries to get the same nicotine from fewer {many}. If you catch yourself at it, ease off.",
     "After each cut",
   ],
   [
@@ -210,7 +252,7 @@ const THE_PRODUCT = [
   [
     "!baseline !zero metered",
     "Running ahead",
-    "The first quarter of the day tends to go fastest. If it does, slow the next one.",
+    "The day’s vaping tends to go fastest at the start. If it does, slow down and the day can still come out right.",
     "The first few days",
   ],
   [
@@ -222,7 +264,7 @@ const THE_PRODUCT = [
   [
     "!baseline !zero lip",
     "Holding on to each one",
-    "You may leave a {use} in long after it is spent. Take it out at the usual time.",
+    "You may be tempted to keep a {use} in for longer. That would undo the cut, so take it out on time.",
     "After each cut",
   ],
   [
@@ -240,8 +282,62 @@ const THE_PRODUCT = [
   [
     "!baseline !zero medicine",
     "Worry about smoking",
-    "If the {many} replaced cigarettes, cutting them can feel risky. Slow down if the worry turns into wanting.",
+    "If you once smoked, cutting down can feel risky. If the worry turns into wanting a cigarette, talk to a pharmacist.",
     "Around each cut",
+  ],
+  [
+    "!baseline !zero tobacco",
+    "Empty hands",
+    "On a call, at a bus stop or over a drink, your hands may miss it before you do. Give them something to hold.",
+    "Fades with practice",
+  ],
+  [
+    "!baseline !zero tobacco",
+    "Something missing after food",
+    "The end of a meal is a common cue. Getting straight up from the table takes the pull out of it.",
+    "A few minutes each time",
+  ],
+  [
+    "!baseline !zero cigarette",
+    "Coffee and alcohol pulling harder",
+    "A drink that always came with a cigarette keeps asking for one. Changing the drink or the seat helps.",
+    "Fades with practice",
+  ],
+  [
+    "!baseline !zero vape",
+    "Missing the flavour",
+    "Sometimes it is the taste or the throat hit that you want. Cold water or a strong mint can stand in.",
+    "Fades with practice",
+  ],
+  [
+    "!baseline !zero vape",
+    "Other people’s clouds",
+    "Seeing or smelling someone else’s vape can set off an urge from nowhere.",
+    "A few minutes each time",
+  ],
+  [
+    "!baseline !zero lip",
+    "Patting for the tin",
+    "Your hand may find the tin before you have decided anything. A different pocket buys you a moment.",
+    "Fades with practice",
+  ],
+  [
+    "!baseline !zero lip|medicine",
+    "A pull after food or coffee",
+    "If a {use} always followed, the last mouthful will ask for one. Get up and do the next thing.",
+    "A few minutes each time",
+  ],
+  [
+    "!baseline !zero medicine",
+    "Unease without a spare",
+    "Knowing that one is there can matter more than having it. Notice how often it comes home unused.",
+    "Fades with practice",
+  ],
+  [
+    "zero lowStart",
+    "Small changes in the body",
+    "You may sleep more lightly or feel hungrier, or notice nothing at all.",
+    "1 to 4 weeks; hunger for longer",
   ],
   [
     "zero cigarette",
@@ -259,13 +355,13 @@ const THE_PRODUCT = [
 
 const THE_PERSON = [
   [
-    "firstCut|exactlyHalf|passesHalf !light !zero soonAfterWaking",
+    "firstCut|early !light soonAfterWaking",
     "A strong pull on waking",
     "Nicotine runs low while you sleep, so the first wait may be the hardest of the day.",
     "Until you are up and busy",
   ],
   [
-    "firstCut|last night",
+    "!baseline !zero night",
     "A dip in the small hours",
     "Tiredness can pass for craving when you are up at night. Try food, light or movement first.",
     "Passes as you get moving",
@@ -273,33 +369,38 @@ const THE_PERSON = [
   [
     "firstCut|last light",
     "More habit than withdrawal",
-    "Your answers point to light dependence, so places and people may pull harder than your body does.",
+    "Your score is in the light band, so places and people may pull harder than your body does.",
     "A few minutes each time",
   ],
   [
     "firstCut moderate",
     "One or two hard moments",
-    "Your answers point to moderate dependence. Much of the day may feel the same, with a few sticking points.",
+    "With a moderate score, much of the day may feel the same. Expect a few sticking points, and plan for those.",
     "The first few days",
   ],
   [
-    "last|zero strong",
+    "last strong",
     "A harder finish",
-    "Your answers point to strong dependence, so the last drops may bite. A pharmacist can suggest support.",
+    "Your score is in the strong band, so the last drops may bite. A pharmacist can suggest support.",
     "Hardest for about 3 days",
   ],
   [
     "zero light",
     "Urges out of the blue",
-    "You may get off lightly in body, then be caught by a party or an old haunt.",
+    "Even if the first days are easy, a party or an old haunt can catch you out later.",
     "Now and then, for months",
   ],
   [
-    "zero moderate",
+    "zero !light",
     "Feeling safe too soon",
     "Once the worst is over, just one can seem harmless. Keep your plans going.",
     "The first 8 days above all",
   ],
 ];
 
-export const EXPECTATIONS = [THE_CUT, THE_PLACE, THE_PRODUCT, THE_PERSON];
+export const EXPECTATIONS = [
+  { entries: THE_CUT, reuse: true },
+  { entries: THE_PLACE, reuse: true },
+  { entries: THE_PRODUCT, reuse: true },
+  { entries: THE_PERSON, reuse: false },
+];

@@ -9,13 +9,10 @@ export const MOMENTS = {
   },
   morning: {
     plans: ["I’ll take my break as a walk round the block.", "I’ll make a different drink and have it somewhere new."],
-    secondRound: "Take your usual break, but on foot, and leave {kit} behind.",
+    secondRound: "Take your usual break as a short walk, and leave {kit} behind.",
   },
   midday: {
-    plans: [
-      "I’ll get up as soon as I’ve eaten and brush my teeth.",
-      "I’ll walk for five minutes with someone who doesn’t use nicotine.",
-    ],
+    plans: ["I’ll get up as soon as I’ve eaten and brush my teeth.", "I’ll get outside and walk for five minutes."],
     secondRound: "Have the ten minutes after lunch planned before you eat: teeth, a walk or a call.",
   },
   afternoon: {
@@ -25,7 +22,15 @@ export const MOMENTS = {
   evening: {
     plans: ["I’ll change my clothes and go out for ten minutes.", "I’ll wash up, then sit somewhere different."],
     secondRound:
-      "Mark the start of the evening another way, with a walk or a shower, and keep {kit} out of the room where you relax.",
+      "Mark the start of the evening another way, with a walk or a shower, and leave {kit} in another room through dinner.",
+  },
+  lateEvening: {
+    plans: [
+      "I’ll make a hot drink and have it in a different seat.",
+      "I’ll get up and do one small job before I decide.",
+    ],
+    secondRound:
+      "Give your hands something to do for that part of the evening, and keep {kit} out of the room where you relax.",
   },
   late: {
     plans: [
@@ -36,7 +41,7 @@ export const MOMENTS = {
   },
   beforeNight: {
     plans: ["I’ll eat something proper before the night starts.", "I’ll put on a podcast and keep my hands busy."],
-    secondRound: "Go easy on stocking up before the night. Eat first, and pack only what the night allows.",
+    secondRound: "Eat a proper meal before the night starts, and pack only what the limit allows.",
   },
   night: {
     plans: [
@@ -68,6 +73,9 @@ export const PRODUCT_PLANS = [
   ["lozenge", "I’ll let a plain mint dissolve first."],
 ];
 
+/** Takes the place of a moment's `secondRound` at zero, and in every other round. */
+export const PLAN_TACTIC = "Write an if-then plan below and use it every day, such as: “{plan}”";
+
 /** For a step that has been extended. Every line that fits is shown. */
 export const SECOND_ROUND = [
   [
@@ -80,10 +88,10 @@ export const SECOND_ROUND = [
   ],
   [
     "zero",
-    "Your quit date stays where it is. Clear out whatever you have been using, and take the next day as quit day again.",
+    "Your quit date stays where it is, and every day without still counts. Put anything that is left out of reach, and carry on from today.",
   ],
   [
     "repeated !baseline !zero",
-    "This limit is taking a while, which is no verdict on you. Change one thing this round, and consider asking a pharmacist about extra support.",
+    "Some limits take a few rounds, and you are still here. A pharmacist can tell you what extra support there is.",
   ],
 ];

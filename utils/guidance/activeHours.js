@@ -46,9 +46,11 @@ const POSSIBLE_DAYS = range(24)
   .flatMap((startHour) => range(25 - USUAL.length).map((extra) => ({ startHour, length: USUAL.length + extra })))
   .sort((a, b) => strangeness(a) - strangeness(b));
 
-/** 07:00 to 23:00, moved or stretched as little as will cover every risky hour. */
+export const isAllDay = (riskyHours) => new Set(riskyHours).size === 24;
+
+/** 07:00 to 23:00, moved or stretched as little as will cover every risky hour. Marking all 24 says nothing of sleep. */
 export const assumedHours = (riskyHours) =>
-  POSSIBLE_DAYS.find((active) => riskyHours.every((hour) => blockHolds(active, hour)));
+  isAllDay(riskyHours) ? USUAL : POSSIBLE_DAYS.find((active) => riskyHours.every((hour) => blockHolds(active, hour)));
 
 export const wakingHoursRecord = (wakeHour, sleepHour) => ({
   type: "WakingHours",

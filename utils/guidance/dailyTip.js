@@ -22,7 +22,10 @@ function kindOfDay({ current, day, quitDate }) {
   const round = current.windows.findLastIndex(({ firstDay }) => firstDay <= day);
   if (round < 0) return null;
   const { firstDay, lastDay } = current.windows[round];
-  if (day === lastDay) return daysBetween(day, quitDate) === 1 ? "quitEve" : "last";
+  if (day === lastDay) {
+    if (daysBetween(day, quitDate) === 1) return "quitEve";
+    return current.index === 0 ? "cutEve" : "last";
+  }
   // A round that was resumed after an absence has had its opening days already.
   if (daysBetween(current.startDate, firstDay) !== round * current.stepDays) return null;
   return { 0: round > 0 ? "again" : current.index > 0 && "first", 2: current.index > 0 && "third" }[
@@ -32,7 +35,8 @@ function kindOfDay({ current, day, quitDate }) {
 
 function tipForTheDay(timeline, stage, dayNumber) {
   const { current, day, quitDate } = timeline;
-  if (stage === "zero") return QUIT_DAY_TIPS[daysBetween(quitDate, day)];
+  // Counting days from the quit date rings false once that step has had to be extended.
+  if (stage === "zero") return current.extensions === 0 && QUIT_DAY_TIPS[daysBetween(quitDate, day)];
   const opening = stage === "baseline" && OPENING_TIPS[daysBetween(current.startDate, day)];
   const kind = kindOfDay(timeline);
   return opening || (kind && turnOf(STEP_DAY_TIPS[kind], dayNumber / SHORTEST_STEP_DAYS));

@@ -1,6 +1,7 @@
 import { UNITS } from "../../constants/products.js";
 import { PACK_NOTICES } from "../../content/guidance/cautions.js";
-import { formatCount, formatQuantity } from "../format/amounts.js";
+import { BITE_NOTES, CEILING_NOTE, GAP_LABELS, NIGHT_NOTE } from "../../content/guidance/day.js";
+import { formatQuantity } from "../format/amounts.js";
 import { formatBlock, formatClock, formatDuration } from "../format/dates.js";
 import { range, sum } from "../numbers.js";
 import { MINUTE_MS } from "../time/days.js";
@@ -9,14 +10,21 @@ import { hoursIn, isNightSchedule, mainRiskyBlock } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { DAYS_FOR_A_PATTERN } from "./pattern.js";
 import { heaviestHours, isMetered, servingOf } from "./timetable.js";
-import { fill } from "./wording.js";
+import { fill, firstFitting, withMore } from "./wording.js";
 
 const PART_HOURS = 4;
+const LATE_START_MIN = 60;
 const MOST_QUARTERS_DRAWN = 12;
 
 const lasting = (minutes) => formatDuration(minutes * MINUTE_MS);
 
 const totalIn = (block, amounts) => sum(hoursIn(block).map((hour) => amounts[hour]));
+
+const partsOf = ({ startHour, length }) =>
+  range(Math.ceil(length / PART_HOURS)).map((part) => ({
+    startHour: (startHour + part * PART_HOURS) % 24,
+    length: Math.min(PART_HOURS, length - part * PART_HOURS),
+  }));
 
 function roughly(amount, unit) {
   const { grain } = UNITS[unit];
@@ -25,37 +33,38 @@ function roughly(amount, unit) {
   return amount < grain * 0.75 ? `less than ${formatQuantity(grain, unit)}` : `about ${formatQuantity(nearest, unit)}`;
 }
 
-function gapRule({ slots, gapMin, hourly }, { unit }, { words }) {
+function gapRule({ slots, gapMin, hourly }, unit, situation) {
   if (gapMin < 2) return { label: "In any hour, have at most", value: formatQuantity(Math.max(...hourly), unit) };
-  if (isMetered(unit)) return { label: "Make each quarter last at least", value: lasting(gapMin) };
-  return slots > 1 && { label: `Between ${words.uses}, leave at least`, value: lasting(gapMin) };
+  return (slots > 1 || isMetered(unit)) && { label: firstFitting(GAP_LABELS, situation), value: lasting(gapMin) };
+}
+
+/** The questionnaire asks for a range, so the baseline gives that range back rather than a figure. */
+function waitRule({ waitMin }, step) {
+  if (step.index > 0) return { label: "After waking, hold off for at least", value: lasting(waitMin) };
+  const value = waitMin > LATE_START_MIN ? `Over ${lasting(LATE_START_MIN)}` : `Up to ${lasting(Math.max(5, waitMin))}`;
+  return { label: "After waking, your usual wait", value };
 }
 
 function sessionsInWords(plan, limit) {
   const size = servingOf(plan);
   const [full, rest] = [Math.floor(limit / size), limit % size];
-  if (full === 0) return `That is one session of ${formatQuantity(rest, "puff")}.`;
-  return `That is ${formatCount(full, "session")} of ${size} puffs${rest > 0 ? ` and one of ${rest}` : ""}, at most.`;
+  if (limit <= size) return limit > 1 && `That is one session of up to ${limit} puffs.`;
+  const sessions = full === 1 ? "one session" : `${full} sessions`;
+  return `That is ${sessions} of ${size} puffs${rest > 0 ? ` and one of ${rest}` : ""}, at most.`;
 }
 
 /** Logs show where the cut falls. Without them, the hours that the user named say more than an estimate can. */
-function biteOf({ basis, usual, active }, timetable, profile) {
-  if (basis === "logs") return heaviestHours(usual, timetable.even);
-  const onWaking = profile.wakeToFirstMin <= 30 && { startHour: active.startHour, length: 1 };
-  return mainRiskyBlock(profile.riskyHours) ?? (onWaking || null);
+function biteOf({ basis, usual, active }, timetable, profile, step) {
+  const named = mainRiskyBlock(profile.riskyHours);
+  if (basis === "logs") return heaviestHours(usual, timetable.even) ?? (step.dailyLimit === 0 ? named : null);
+  return named ?? (profile.wakeToFirstMin <= 30 ? { startHour: active.startHour, length: 1 } : null);
 }
 
-function biteInWords({ basis, usual }, bite, step, unit) {
-  if (step.index === 0)
-    return "There is no need to keep to this spacing yet. It shows what an even day would look like.";
-  if (!bite) return "No one time of day stands out, so expect to feel it a little throughout.";
-  const when = hoursInWords(bite);
-  if (step.dailyLimit === 0) return `Urges are likeliest ${when}, so have that time planned.`;
-  if (basis === "answers") return `The cut is likely to bite most ${when}.`;
-  const fits = sum(usual) <= step.dailyLimit;
-  const lead = fits ? "Your recent days already fit this limit. Even spacing will bite most" : "The cut will bite most";
-  return `${lead} ${when}, when you usually have ${roughly(totalIn(bite, usual), unit)}.`;
-}
+/** Whether an even spread could be read as an invitation: to start earlier, or to use more at a quiet time. */
+const mayInvite = ({ usual, active }, { even, slots }, profile) =>
+  slots === 1 ||
+  profile.wakeToFirstMin > LATE_START_MIN ||
+  partsOf(active).some((part) => totalIn(part, even) > totalIn(part, usual) * 1.1);
 
 function sourceInWords({ basis, hoursFrom, active }) {
   const hours = formatBlock(active).replace("All day", "all day");
@@ -65,14 +74,15 @@ function sourceInWords({ basis, hoursFrom, active }) {
   return `From your logs of the last two weeks${hoursFrom === "stated" ? `, and ${stated}` : `. Active hours: ${hours}.`}`;
 }
 
-/** The picture in words, four hours at a time. */
+/** The picture in words. Four hours are often less than a quarter of a pod, so metered units come as shares. */
 function pictureInWords({ active, usual }, planned, riskyHours, unit) {
-  const parts = range(Math.ceil(active.length / PART_HOURS)).map((part) => {
-    const offset = part * PART_HOURS;
-    const block = { startHour: (active.startHour + offset) % 24, length: Math.min(PART_HOURS, active.length - offset) };
+  const parts = partsOf(active).map((block) => {
     const amount = totalIn(block, planned);
-    const allowed = isMetered(unit) || amount === 0 ? roughly(amount, unit) : `up to ${formatQuantity(amount, unit)}`;
-    return `${formatBlock(block)}: ${allowed} at this limit, usually ${roughly(totalIn(block, usual), unit)}.`;
+    const shareOf = (amounts) => `${Math.round((100 * totalIn(block, amounts)) / sum(amounts))}%`;
+    const [allowed, usually] = isMetered(unit)
+      ? [`about ${shareOf(planned)} of`, `${shareOf(usual)} of your day’s vaping`]
+      : [`up to ${formatQuantity(amount, unit)} at`, roughly(totalIn(block, usual), unit)];
+    return `${formatBlock(block)}: ${amount > 0 ? allowed : "none at"} this limit, usually ${usually}.`;
   });
   const risky = riskyBlocks(riskyHours).map(formatBlock).join(", ");
   return [...parts, risky && `Risky hours: ${risky}.`].filter(Boolean).join(" ");
@@ -96,22 +106,26 @@ export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pat
   if (timetable.pastPack) return { ...hours, packNotice: fill(PACK_NOTICES[timetable.pastPack], situation.words) };
   const { unit } = plan;
   const metered = isMetered(unit);
-  const bite = step.index > 0 ? biteOf(pattern, timetable, profile) : null;
+  const bite = step.index > 0 ? biteOf(pattern, timetable, profile, step) : null;
   // A quarter is vaped across its whole slot, so it is drawn as a rate.
   const planned = metered ? timetable.even : timetable.hourly;
-  const rules = step.dailyLimit > 0 && [
-    gapRule(timetable, plan, situation),
-    {
-      label: step.index > 0 ? "After waking, hold off for" : "After waking, your usual wait",
-      value: lasting(timetable.waitMin),
-    },
-  ];
+  const flags = {
+    logs: pattern.basis === "logs",
+    bite,
+    moreBlocks: riskyBlocks(profile.riskyHours).length > 1,
+    alreadyFits: sum(pattern.usual) <= step.dailyLimit,
+    oneSlot: timetable.slots === 1,
+  };
+  const words = bite && { bite: hoursInWords(bite), usual: roughly(totalIn(bite, pattern.usual), unit) };
+  const here = withMore(situation, flags, words);
+  const limited = step.dailyLimit > 0;
+  const ahead = step.state !== "done";
+  const rules = limited && [gapRule(timetable, unit, here), waitRule(timetable, step)];
   const notes = [
-    unit === "puff" && step.dailyLimit > 0 && sessionsInWords(plan, step.dailyLimit),
-    step.state !== "done" && biteInWords(pattern, bite, step, unit),
-    hours.night &&
-      step.dailyLimit > 0 &&
-      "This is a night schedule. The count still turns over at midnight, so one night falls on two days.",
+    unit === "puff" && limited && sessionsInWords(plan, step.dailyLimit),
+    ahead && firstFitting(BITE_NOTES, here),
+    ahead && limited && step.index > 0 && mayInvite(pattern, timetable, profile) && CEILING_NOTE,
+    hours.night && limited && NIGHT_NOTE,
   ];
   return {
     packNotice: null,

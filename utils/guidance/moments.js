@@ -1,10 +1,10 @@
-import { MOMENTS, PRODUCT_PLANS, SECOND_ROUND } from "../../content/guidance/moments.js";
+import { MOMENTS, PLAN_TACTIC, PRODUCT_PLANS, SECOND_ROUND } from "../../content/guidance/moments.js";
 import { daysOver } from "../plan/verdicts.js";
 import { isNightSchedule } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { meanHourly } from "./pattern.js";
 import { heaviestHours } from "./timetable.js";
-import { allFitting, fill, firstFitting } from "./wording.js";
+import { allFitting, fill, firstFitting, withMore } from "./wording.js";
 
 // [first hour, moment]
 const BY_DAY = [
@@ -14,6 +14,7 @@ const BY_DAY = [
   [12, "midday"],
   [14, "afternoon"],
   [17, "evening"],
+  [20, "lateEvening"],
   [22, "late"],
 ];
 const BY_NIGHT = [
@@ -41,14 +42,16 @@ export function secondRoundOf({ timeline: { plan }, summaries }, step, situation
   if (step.state !== "current" || step.extensions === 0) return null;
   const days = daysOver(step.windows.at(-2), step.dailyLimit, summaries, plan.unit);
   const hours = days.length > 0 ? heaviestHours(meanHourly(days, summaries, plan.unit), allowed) : null;
-  const traits = new Set([...situation.traits, ...(step.extensions > 1 ? ["repeated"] : [])]);
   const where = hours
     ? `On the days that went over, the extra built up most ${hoursInWords(hours)}.`
     : "No one time of day stood out last round.";
-  const tactic = hours || step.dailyLimit > 0 ? fill(momentOf(hours, active).secondRound, situation.words) : "";
+  const { secondRound, plans } = momentOf(hours, active);
+  // At zero there is no supply to move about, and a further round should not get the advice that the last one had.
+  const byPlan = step.dailyLimit === 0 || step.extensions % 2 === 0;
+  const tactic = fill(byPlan ? PLAN_TACTIC : secondRound, { ...situation.words, plan: plans[step.extensions % 2] });
   return {
     round: step.extensions + 1,
     hours,
-    advice: [`${where} ${tactic}`.trim(), ...allFitting(SECOND_ROUND, { ...situation, traits })],
+    advice: [`${where} ${tactic}`, ...allFitting(SECOND_ROUND, withMore(situation, { repeated: step.extensions > 1 }))],
   };
 }

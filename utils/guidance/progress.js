@@ -1,8 +1,10 @@
+import { PRAISE } from "../../content/guidance/changes.js";
 import { formatCount, formatQuantity } from "../format/amounts.js";
 import { formatDay } from "../format/dates.js";
 import { sum } from "../numbers.js";
 import { daysOverToExtend } from "../plan/verdicts.js";
 import { addDays, eachDay } from "../time/days.js";
+import { isMetered } from "./timetable.js";
 
 function statusOf(row, today) {
   if (!row) return "ahead";
@@ -52,10 +54,14 @@ function reviewOf({ plan }, step, days) {
   const known = days.filter(({ status }) => status !== "unlogged");
   if (known.length === 0)
     return { headline: "Nothing was logged in this step", text: "The plan carried on as scheduled." };
-  const mean = Math.round((sum(known.map(({ used }) => used)) / known.length) * 10) / 10;
+  const total = sum(known.map(({ used }) => used));
+  const mean = Number((total / known.length).toFixed(isMetered(plan.unit) ? 2 : 1));
   const unlogged = days.length - known.length;
+  const keptTo = countOf(days, "within") === days.length;
   const sentences = [
-    `You averaged ${formatQuantity(mean, plan.unit)} a day.`,
+    step.dailyLimit > 0 && `You averaged ${formatQuantity(mean, plan.unit)} a day.`,
+    step.dailyLimit === 0 && total > 0 && `You logged ${formatQuantity(total, plan.unit)} in all.`,
+    keptTo && PRAISE[step.index === 0 ? "baseline" : step.dailyLimit > 0 ? "cut" : "zero"],
     step.extensions > 0 && `It took ${step.extensions + 1} rounds, and you stayed with it.`,
     unlogged > 0 && `${formatCount(unlogged, "day")} had nothing logged.`,
   ];

@@ -5,29 +5,35 @@ import { formatQuantity } from "../format/amounts.js";
 import { formatDuration, formatHour } from "../format/dates.js";
 import { bandOf } from "../plan/score.js";
 import { MINUTE_MS } from "../time/days.js";
-import { assumedHours, isNightSchedule, mainRiskyBlock } from "./activeHours.js";
+import { assumedHours, isAllDay, isNightSchedule, mainRiskyBlock } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { cutInto, stageOf } from "./stage.js";
-import { isMetered, servingOf, servingsIn, waitAfterWaking } from "./timetable.js";
-import { productWords } from "./wording.js";
+import { isMetered, servingOf, servingsIn, timetableOf, waitAfterWaking } from "./timetable.js";
+import { namesOf, productWords } from "./wording.js";
 
-const namesOf = (flags) => Object.keys(flags).filter((name) => flags[name]);
+const LONG_BLOCK_HOURS = 5;
 
 // A quarter of a pod is many puffs, so metered units never come down to a countable few.
 const occasionsIn = (limit, plan) => (isMetered(plan.unit) ? Infinity : servingsIn(limit, plan));
 
 function personOf({ plan, steps }, profile) {
   const longest = mainRiskyBlock(profile.riskyHours);
+  const active = assumedHours(profile.riskyHours);
   const flags = {
     metered: isMetered(plan.unit),
     lowStart: occasionsIn(steps[0].dailyLimit, plan) <= 5,
     soonAfterWaking: profile.wakeToFirstMin <= 30,
     ill: profile.usesWhenIll,
     risky: Boolean(longest),
-    night: isNightSchedule(assumedHours(profile.riskyHours)),
+    riskyOnWaking: longest?.startHour === active.startHour,
+    longRisky: longest?.length >= LONG_BLOCK_HOURS,
+    allRisky: isAllDay(profile.riskyHours),
+    night: isNightSchedule(active),
+    longSessions: servingOf(plan) >= 5,
     paid: plan.unitCost > 0,
   };
   return {
+    active,
     traits: [plan.unit, VOCABULARY[plan.unit].family, bandOf(plan.nicScore), ...namesOf(flags)],
     // A ticked action can outlive the hours that it names.
     words: longest
@@ -62,16 +68,19 @@ function cutOf({ plan, steps }, index) {
 export function situationsUpTo(timeline, lastIndex, profile) {
   const { plan, steps } = timeline;
   const person = personOf(timeline, profile);
-  const { maximum } = VOCABULARY[plan.unit];
+  const { maximum, pack } = VOCABULARY[plan.unit];
+  const assumed = { hoursFrom: "stated", active: person.active };
   return steps.slice(0, lastIndex + 1).map(({ index, dailyLimit, stepDays }) => {
     const stage = stageOf(steps, index);
     const cut = cutOf(timeline, index);
     const flags = {
       ...cut.flags,
       beforeZero: index === steps.length - 2,
+      handful: isMetered(plan.unit) ? dailyLimit <= 0.75 : servingsIn(dailyLimit, plan) <= 6,
       few: occasionsIn(dailyLimit, plan) <= 3,
       single: occasionsIn(dailyLimit, plan) === 1,
-      pastDailyMaximum: dailyLimit > maximum?.daily,
+      overAPack: isMetered(plan.unit) ? dailyLimit > 1 : dailyLimit >= pack?.size,
+      pastPack: maximum && timetableOf(timeline, index, profile, assumed).pastPack,
     };
     const words = {
       ...productWords(plan.unit, dailyLimit),

@@ -1,41 +1,24 @@
 import { CAUTIONS } from "../../content/guidance/cautions.js";
-import { CUT_NOTES, STAGE_NAMES } from "../../content/guidance/changes.js";
-import { EXPECTATIONS } from "../../content/guidance/expectations.js";
-import { QUIT_GUIDE } from "../../content/guidance/quitGuide.js";
-import { daysBetween } from "../time/days.js";
+import { CUT_NOTES, PLEDGES, STAGE_NAMES } from "../../content/guidance/changes.js";
 import { checklistOf } from "./actions.js";
 import { briefingOf } from "./briefing.js";
 import { dayAtLimit } from "./dayAtLimit.js";
 import { gainsOf, ledgerThrough } from "./gains.js";
 import { ifThenPlans } from "./ifThen.js";
 import { secondRoundOf, suggestionsFor } from "./moments.js";
+import { noticesOf } from "./notices.js";
 import { usualPattern } from "./pattern.js";
 import { progressOf } from "./progress.js";
+import { quitGuideOf } from "./quitGuide.js";
 import { situationsUpTo } from "./situation.js";
 import { cutInto, timingOf } from "./stage.js";
 import { suppliesFor } from "./supplies.js";
 import { tickedIn } from "./ticks.js";
 import { timetableOf } from "./timetable.js";
-import { allFitting, fill, firstFitting, holds } from "./wording.js";
+import { firstFitting, inTurn } from "./wording.js";
 
 export { briefingFor } from "./briefing.js";
 export { ifThenAt } from "./ifThen.js";
-
-const noticesOf = ({ index, traits, words }) =>
-  EXPECTATIONS.map((entries) => entries.filter(([condition]) => holds(condition, traits)))
-    .filter((fitting) => fitting.length > 0)
-    .map((fitting) => fitting[index % fitting.length])
-    .map(([, title, text, lasts]) => ({ title, text: fill(text, words), lasts }));
-
-function quitGuideOf({ quitDate, day }, situation) {
-  const sinceQuit = daysBetween(quitDate, day);
-  return QUIT_GUIDE.map(({ key, title, days, lines }) => ({
-    key,
-    title,
-    now: Boolean(days) && sinceQuit >= days[0] && sinceQuit <= days[1],
-    lines: allFitting(lines, situation),
-  }));
-}
 
 /**
  * Everything that is said about one step, from `{ timeline, index, profile, records, summaries, today }`. `expect` and
@@ -49,7 +32,7 @@ export function stepDetail(input) {
   const pattern = usualPattern(input);
   const timetable = timetableOf(timeline, index, profile, pattern);
   const ledger = ledgerThrough(input, step);
-  const notices = noticesOf(situation);
+  const notices = noticesOf(situations);
   const checklist = checklistOf(situations, tickedIn(timeline, index, records));
   return {
     ...briefingOf(situations),
@@ -62,11 +45,12 @@ export function stepDetail(input) {
       stageName: STAGE_NAMES[situation.stage],
       timing: timingOf(timeline, step),
       cut: cutInto(timeline.steps, index),
-      note: firstFitting(CUT_NOTES, situation),
+      note: inTurn(CUT_NOTES, situation),
     },
     notices,
     day: dayAtLimit(input, step, situation, pattern, timetable),
     checklist,
+    pledge: inTurn(PLEDGES, situation),
     supplies: timetable.pastPack ? null : suppliesFor(timeline, step, situation),
     caution: firstFitting(CAUTIONS, situation),
     ifThen: ifThenPlans(input).map((plan) => ({
@@ -76,6 +60,6 @@ export function stepDetail(input) {
     gains: gainsOf(input, step, ledger),
     progress: progressOf(input, step, ledger),
     secondRound: secondRoundOf(input, step, situation, pattern, timetable.even),
-    quitGuide: situation.stage === "zero" ? quitGuideOf(timeline, situation) : null,
+    quitGuide: situation.stage === "zero" ? quitGuideOf(input, situation) : null,
   };
 }

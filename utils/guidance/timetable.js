@@ -7,7 +7,7 @@ const MOST_EXTRA_WAIT_MIN = 120;
 const SIX_HOURS_MIN = 360;
 // [daily puffs up to, puffs in a session]
 const SESSION_SIZES = [
-  [20, 2],
+  [20, 3],
   [100, 5],
   [300, 10],
   [600, 15],

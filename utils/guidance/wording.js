@@ -23,14 +23,29 @@ export const holds = (condition, traits) =>
     .filter(Boolean)
     .every((term) => term.split("|").some((name) => (name[0] === "!" ? !traits.has(name.slice(1)) : traits.has(name))));
 
+export const namesOf = (flags) => Object.keys(flags).filter((name) => flags[name]);
+
+/** A situation with further traits and words, for texts that do depend on logs or extensions. */
+export const withMore = (situation, flags, words) => ({
+  ...situation,
+  traits: new Set([...situation.traits, ...namesOf(flags)]),
+  words: { ...situation.words, ...words },
+});
+
 /** From `[condition, text]` pairs, every text that fits a situation, filled in. */
 export const allFitting = (pairs, { traits, words }) =>
   pairs.filter(([condition]) => holds(condition, traits)).map(([, text]) => fill(text, words));
 
 export const firstFitting = (pairs, situation) => allFitting(pairs, situation)[0] ?? null;
 
+/** From `[condition, ...wordings]`, the first that fits. Neighbouring steps take turns through its wordings. */
+export function inTurn(entries, { index, traits, words }) {
+  const [, ...wordings] = entries.find(([condition]) => holds(condition, traits));
+  return fill(wordings[index % wordings.length], words);
+}
+
 /**
- * Hands out the ids of themes or actions along a plan. Each call gives the first that fits and is unused, or with `reuse`
+ * Hands out the keys of texts along a plan. Each call gives the first that fits and is unused, or with `reuse`
  * the one used longest ago. A step's share depends only on the steps before it.
  */
 export function dealer(entries) {

@@ -4,12 +4,15 @@ export const LIP_ACTIONS = {
     "Find the milligrams per pouch on your tin, and note it. Dots and words like “strong” differ between brands.",
   ],
   "pouch-one-tin": ["pouch baseline", "Collect the tins from your desk, bag and bedside, and keep just one open."],
-  "pouch-day-tin": ["pouch firstCut|early", "When you get up, put {limit} in an empty tin, and carry only that one."],
+  "pouch-day-tin": ["pouch firstCut|early", "When you get up, count out {limit}, and carry only those."],
   "pouch-stand-in": [
     "pouch firstCut|early",
     "Get some nicotine-free pouches or strong mints for the times in between.",
   ],
-  "pouch-multipack": ["pouch early|halfway", "Cancel any repeat order, and buy single tins of the same strength."],
+  "pouch-multipack": [
+    "pouch early|halfway",
+    "Cancel any repeat order, and buy a few days’ worth at a time, at the same strength.",
+  ],
   "pouch-task": [
     "pouch early|halfway",
     "Choose one task that you always start with a pouch, and do its first 20 minutes without.",
@@ -19,7 +22,7 @@ export const LIP_ACTIONS = {
     "pouch halfway|late",
     "Leave the tin in a locker, a coat or another room, so that each pouch takes a walk.",
   ],
-  "pouch-last-tin": ["pouch last", "Count the pouches that this step needs into one tin, and get rid of the rest."],
+  "pouch-last-tin": ["pouch last", "Count out the pouches that this step allows, and get rid of the rest."],
   "pouch-shops": ["pouch zero", "Close your account with any shop that sends you pouches or offers."],
 
   "snus-size": [
@@ -27,16 +30,13 @@ export const LIP_ACTIONS = {
     "Note your portion size and strength. If you use loose snus, keep each pinch the same size.",
   ],
   "snus-lid": ["snus baseline", "At bedtime, check the used portions in the lid against your log, then empty it."],
-  "snus-day-tin": [
-    "snus firstCut|early",
-    "Each day, take {limit} from the fridge in a spare tin, and leave the rest there.",
-  ],
+  "snus-day-tin": ["snus firstCut|early", "Each day, take {limit} from your supply, and leave the rest at home."],
   "snus-mix": ["snus firstCut|early", "Buy a tin of nicotine-free snus, for when it is only your lip that is asking."],
-  "snus-no-roll": ["snus early|halfway", "Buy single tins from now on, and never a roll."],
+  "snus-no-roll": ["snus early|halfway", "Buy by the tin from now on, and never by the roll."],
   "snus-coffee": ["snus early|halfway", "Have one coffee or tea a day with an empty lip, from first sip to last."],
   "snus-freezer": [
     "snus halfway|late",
-    "Clear the reserve out of the fridge and freezer, down to what this step needs.",
+    "Clear any reserve out of the fridge and freezer, down to what this step allows.",
   ],
   "snus-lend": ["snus halfway|late", "Tell whoever you swap portions with that you are neither lending nor borrowing."],
   "snus-last-tin": ["snus last", "Count out this step’s portions, and write your quit date on the lid."],
@@ -72,7 +72,7 @@ export const LIP_ACTIONS = {
   "lip-screen": ["lip halfway|late", "Get through one episode, match or game with nothing in."],
   "lip-honest-look": [
     "lip late",
-    "Give one {use} your full attention, and note the minute when it stops doing anything.",
+    "The next time that you have a {use} anyway, note the minute when it stops doing anything for you.",
   ],
   "lip-offers": ["lip late", "Ask friends not to pass their tin your way, even if you ask."],
   "lip-till": ["lip late", "Get your everyday shopping somewhere other than where you buy {many}."],

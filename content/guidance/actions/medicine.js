@@ -1,7 +1,7 @@
 // Gum and lozenges are medicines. Nothing here gives a dose or a strength, or leans on the timetable.
 export const MEDICINE_ACTIONS = {
   "med-pack-maximum": [
-    "medicine pastDailyMaximum",
+    "medicine pastPack",
     "Show a pharmacist your pack and your log, and ask about the amount that you use.",
   ],
   "med-course": [
@@ -14,8 +14,8 @@ export const MEDICINE_ACTIONS = {
     "Read the pack again, and check your method: chew a little, then rest it in your cheek.",
   ],
   "gum-cut-strip": [
-    "gum firstCut|early !pastDailyMaximum",
-    "Cut {limit} off the blister strip each day, and carry only those.",
+    "gum firstCut|early !pastPack",
+    "Count out {limit} each day, still in their blisters, and carry only those.",
   ],
   "gum-drinks": [
     "gum firstCut|early",
@@ -32,10 +32,10 @@ export const MEDICINE_ACTIONS = {
     "Take each piece out a few minutes sooner than usual, and wrap it before you bin it.",
   ],
   "gum-jaw": ["gum late", "Give your jaw an hour off each day, with no gum of either kind."],
-  "gum-last-strip": ["gum last", "Count out the pieces that this step needs, and put the box out of the way."],
+  "gum-last-strip": ["gum last", "Count out the pieces that this step allows, and put the box out of the way."],
   "gum-plain-stock": [
     "gum zero",
-    "Buy a week of ordinary gum in two flavours. Keep it from dogs: xylitol poisons them.",
+    "Buy a week of ordinary gum in two flavours. Keep it from pets: some sweeteners poison them.",
   ],
 
   "loz-technique": [
@@ -43,8 +43,8 @@ export const MEDICINE_ACTIONS = {
     "Read the pack again, and check your method: let it dissolve, without chewing.",
   ],
   "loz-day-tube": [
-    "lozenge firstCut|early !pastDailyMaximum",
-    "Keep just {limit} in the tube that you carry, and refill it once a day.",
+    "lozenge firstCut|early !pastPack",
+    "Carry just {limit} each day, in their own container, and leave the rest at home.",
   ],
   "loz-no-chain": ["lozenge firstCut|early", "Follow each lozenge with a glass of water, never with another lozenge."],
   "loz-rank": [
@@ -55,7 +55,7 @@ export const MEDICINE_ACTIONS = {
   "loz-bedside": ["lozenge halfway", "Move the lozenges from your bedside and desk to one high cupboard."],
   "loz-tea": ["lozenge halfway|late", "Replace one regular lozenge with a mint tea, sipped for just as long."],
   "loz-empty-mouth": ["lozenge late", "Spend an hour a day with nothing in your mouth, not even a mint."],
-  "loz-last-tube": ["lozenge last", "Count out the lozenges that this step needs, and buy no more."],
+  "loz-last-tube": ["lozenge last", "Count out the lozenges that this step allows, and buy no more."],
   "loz-mint-stock": ["lozenge zero", "Buy a week of sugar-free mints, in a pack that looks nothing like the lozenges."],
 
   "med-small-box": ["medicine early|halfway", "Buy the small box next time, and cancel any repeat order."],
@@ -67,16 +67,19 @@ export const MEDICINE_ACTIONS = {
     "medicine halfway|late",
     "If you used to smoke, ask yourself whether cigarettes are tempting again. If so, see a pharmacist before the next cut.",
   ],
-  "med-short-trip": ["medicine late", "Run one errand a day without any {many} on you."],
+  "med-short-trip": ["medicine late", "Run one errand a day with {kit} left at home."],
   "med-fallback": [
     "medicine last",
     "Agree with a pharmacist what you will do if you want to smoke after your quit date.",
   ],
-  "med-leftovers": ["medicine zero", "Ask someone you trust to look after what is left, away from children and pets."],
+  "med-leftovers": [
+    "medicine zero",
+    "Ask someone you trust to look after what is left, in its pack and away from children and pets.",
+  ],
 
-  "med-one-place": ["medicine early", "Gather the {many} from coats, bags and drawers into one place."],
+  "med-one-place": ["medicine early", "Gather {kit} from coats, bags and drawers into one place."],
   "med-out-of-sight": ["medicine early", "Keep the pack in a closed drawer. What you can see, you want."],
-  "med-travel": ["medicine early", "Pack only the plain kind within reach for your next journey."],
+  "med-travel": ["medicine early", "On your next journey, keep only plain gum or mints within reach."],
   "med-after-food": ["medicine early", "Follow one meal a day with fruit or a toothbrush instead of a {use}."],
   "med-rate": ["medicine early|halfway", "For one day, score each urge out of 10, and let anything under 5 go by."],
   "med-water": [
@@ -88,15 +91,15 @@ export const MEDICINE_ACTIONS = {
     "medicine halfway|late",
     "Cut up carrots or apples ahead of time, for when it is your mouth that is restless.",
   ],
-  "med-spare": ["medicine halfway|late", "Seal your emergency {use} in an envelope, so that opening it is a decision."],
-  "med-what-for": [
-    "medicine late",
-    "Write down what first made you start on the {many}, and whether it still applies.",
+  "med-spare": [
+    "medicine halfway|late",
+    "If you carry a spare {use}, tape its pack shut, so that opening it is a decision.",
   ],
-  "med-shopping-list": ["medicine late", "Take the {many} off your regular shopping list."],
+  "med-what-for": ["medicine late", "Write down what first made you start on {kit}, and whether it still applies."],
+  "med-shopping-list": ["medicine late", "Take {kit} off your regular shopping list."],
   "med-honest-look": [
     "medicine late",
-    "Note how you feel just before one {use} and 20 minutes after, then do the same with a mint.",
+    "Note how you feel 20 minutes after a plain mint, and compare it with how you feel after a {use}.",
   ],
   "med-new-flavour": ["medicine late", "Find a plain gum or mint that tastes nothing like the nicotine kind."],
 };

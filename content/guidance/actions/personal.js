@@ -15,14 +15,14 @@ export const ROUTINE_ACTIONS = {
   ],
   "night-days-off": [
     "night halfway|late",
-    "Decide how the limit will work on days when your sleep flips. It still runs midnight to midnight.",
+    "If your sleep flips on days off, decide how the limit will work. It still runs midnight to midnight.",
   ],
   "wake-order": [
-    "soonAfterWaking halfway|late",
-    "Choose what fills the first {wait} after you wake: a shower, food, a walk.",
+    "soonAfterWaking late !medicine",
+    "Plan what fills the {wait} after you wake: a shower, food, a walk.",
   ],
   "risky-ready": [
-    "risky !baseline !zero",
+    "risky !riskyOnWaking !baseline !zero",
     "Just before {riskyStart} each day, put {kit} away and get a drink of water.",
   ],
   "ill-plan": [
@@ -30,23 +30,32 @@ export const ROUTINE_ACTIONS = {
     "You use nicotine even when ill, so put together a sick-day kit: throat sweets, tea, something to watch.",
   ],
   "find-hard-hour": [
-    "!risky early|halfway",
+    "!risky !allRisky early|halfway",
     "Find your busiest hour in the Day log, and add it to your risky hours in Settings.",
+  ],
+  "narrow-hours": [
+    "allRisky early|halfway",
+    "You marked every hour as risky. Find the worst two or three in the Day log, and keep just those in Settings.",
   ],
   "move-daily": ["!baseline !zero", "Work out a brisk five-minute walk from your door, for when an urge won’t shift."],
   "snack-box": [
     "halfway|late|last",
     "Stock up on easy snacks, such as fruit and nuts. Hunger is easily taken for craving.",
   ],
-  "change-seat": ["early|halfway", "Sit somewhere new when you relax. The old seat is a cue."],
-  "puzzle-ready": ["early|halfway|late", "Put a quick visual puzzle game on your phone, next to this app."],
-  "soft-drinks": ["halfway|late", "If you drink alcohol, choose a soft drink to have between each one and the next."],
+  "puzzle-ready": [
+    "early|halfway|late",
+    "Put a falling-blocks puzzle game next to this app. A few minutes of it can crowd out a craving.",
+  ],
+  "soft-drinks": [
+    "halfway|late",
+    "If you drink alcohol, make every other drink a soft one. Alcohol makes a limit easy to forget.",
+  ],
   "phone-calls": ["early|halfway !few", "Keep a pen and paper where you take calls, to give your hands a job."],
   "tense-release": [
     "halfway|late",
     "Learn one quick release: clench your fists and shoulders for five seconds, then let go.",
   ],
-  "light-start": ["bigCut !zero", "Move what you can out of the first two days of this step."],
+  "light-start": ["bigCut !zero", "Move any demanding jobs out of the first two days of this step."],
   "early-night": ["!baseline !zero", "Go to bed half an hour earlier for the first two days of this step."],
 
   "water-bottle": ["early|halfway|late", "Fill a water bottle when you get up, and take it wherever you go."],
@@ -68,26 +77,32 @@ export const ROUTINE_ACTIONS = {
     "Set aside time for a bath or a long shower on the second day, when you may be most restless.",
   ],
   "exercise-date": ["late", "Arrange a swim, a ride or a long walk with someone during this step."],
+  "stretch-break": [
+    "early|halfway|late",
+    "Pick three stretches that you can do anywhere, for when you can’t get out for a walk.",
+  ],
+  "rough-day-ahead": [
+    "early|halfway|late",
+    "Find the most awkward day of this step in your diary, and plan that one first.",
+  ],
 };
 
 /** People, reasons and rewards. */
 export const SUPPORT_ACTIONS = {
   "quit-date": ["baseline", "Put your quit date in your calendar, and tell one person who will be glad to hear it."],
-  "pledge-first": [
-    "firstCut !pastDailyMaximum",
-    "Write “{limit} a day, for {days} days”, sign it, and put it where you will see it on waking.",
-  ],
-  "say-it": ["firstCut", "Tell someone that your first cut has begun, and when your quit date is."],
   "three-people": ["last", "Ask three people if you can message them during your first days at zero."],
   "fill-quit-day": [
     "zero",
     "Plan quit day from waking to bed, with company for the hardest part and a treat at the end.",
   ],
   "ask-pharmacist": [
-    "strong early !medicine",
+    "!light early|halfway !medicine",
     "Ask a pharmacist what support there is for cutting down. Take your log with you.",
   ],
-  "name-helper": ["early|halfway", "Choose one person to text when it is hard, and tell them what to say back."],
+  "name-helper": [
+    "firstCut|early|halfway",
+    "Choose one person to text when it is hard, and tell them what to say back.",
+  ],
   "halfway-treat": ["halfway", "Choose a treat for the last day of this step, and book or buy it now."],
   "name-the-money": [
     "paid early|halfway|late",
@@ -96,7 +111,7 @@ export const SUPPORT_ACTIONS = {
   "three-reasons": ["early|halfway", "Write down three reasons for doing this, and keep them with {kit}."],
   "what-worked": [
     "halfway|late",
-    "Write down the one thing that helped most in the last step, and do it on the first day of this one.",
+    "Write down what helped most in the step before, and do it on the first day of this one.",
   ],
   "no-thanks": [
     "halfway|late !medicine",

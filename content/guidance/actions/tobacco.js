@@ -14,15 +14,26 @@ export const TOBACCO_ACTIONS = {
   ],
   "cig-gather": ["cigarette baseline", "Gather the packs and lighters from coats, bags and drawers into one place."],
   "cig-count-out": [
-    "cigarette firstCut|early",
+    "cigarette firstCut|early !overAPack",
     "Count out {limit} at the start of each day, and leave the rest of the pack at home.",
   ],
+  "cig-day-packs": [
+    "cigarette firstCut|early overAPack",
+    "Set out {limit} at the start of each day, and put any others out of reach.",
+  ],
   "cig-single-packs": [
-    "cigarette firstCut|early !lowStart",
+    "cigarette firstCut|early !lowStart !overAPack",
     "Buy one pack at a time from now on, and stay with your usual brand.",
   ],
+  "cig-no-cartons": [
+    "cigarette firstCut|early overAPack",
+    "Buy a day’s worth at a time, never a carton, and stay with your usual brand.",
+  ],
   "cig-offers": ["cigarette firstCut|halfway lowStart", "Ask whoever you usually smoke with not to offer you one."],
-  "cig-outside": ["cigarette early", "Move the ashtray outdoors, and smoke only there, standing up."],
+  "cig-outside": [
+    "cigarette early",
+    "Move the ashtray outdoors, and make that the only place where you smoke at home.",
+  ],
   "cig-car": [
     "cigarette early|halfway",
     "Clean out the car, or the bag that you travel with, and keep cigarettes out of it.",
@@ -41,7 +52,7 @@ export const TOBACCO_ACTIONS = {
   ],
   "cig-other-hand": [
     "cigarette halfway|late",
-    "Smoke with your other hand for this step. It is hard to do on autopilot.",
+    "When you do smoke, use your other hand. It is hard to do on autopilot.",
   ],
   "cig-no-halves": [
     "cigarette halfway|late",
@@ -52,7 +63,7 @@ export const TOBACCO_ACTIONS = {
   "cig-one-lighter": ["cigarette late", "Get rid of every lighter but one."],
   "cig-last-pack": [
     "cigarette last",
-    "Count what you have against what this step needs, and get rid of the extra now.",
+    "Count what you have against what this step allows, and get rid of the extra now.",
   ],
   "cig-pharmacist": [
     "cigarette last|zero",
@@ -61,7 +72,7 @@ export const TOBACCO_ACTIONS = {
   "cig-wash": ["cigarette zero", "Wash your bedding and coat, and air the rooms, so that quit day smells different."],
   "cig-caffeine": [
     "cigarette zero",
-    "Get some decaf in. Caffeine hits harder once you stop smoking, so plan on about half.",
+    "If you drink coffee, get some decaf in. With the smoke gone, caffeine has more effect, so plan on about half.",
   ],
 
   "heat-cigarettes": [
@@ -72,9 +83,12 @@ export const TOBACCO_ACTIONS = {
     "heated baseline",
     "Find a lidded bin for used sticks. Some hold a sharp metal strip that a child could swallow.",
   ],
-  "heat-count-out": ["heated firstCut|early", "Put {limit} in an empty pack each day, and carry only that."],
+  "heat-count-out": ["heated firstCut|early", "Count out {limit} each day, and carry only those."],
   "heat-charger": ["heated firstCut|early", "Move the charger out of the bedroom and away from where you sit."],
-  "heat-single-packs": ["heated early", "Cancel any repeat order of sticks, and buy one pack at a time."],
+  "heat-single-packs": [
+    "heated early",
+    "Cancel any repeat order of sticks, and buy no more than a few days’ worth at a time.",
+  ],
   "heat-apart": ["heated early|halfway", "Keep the sticks in one room and the device in another."],
   "heat-car": ["heated early|halfway", "Take the charging lead out of your car or work bag."],
   "heat-early-stop": ["heated halfway", "Take each stick out before the device tells you to, without puffing faster."],
@@ -86,13 +100,16 @@ export const TOBACCO_ACTIONS = {
     "heated late",
     "Make a hot drink at one of your old stick times. It is warm, and lasts about as long.",
   ],
-  "heat-last-pack": ["heated last", "Count your sticks against what this step needs, and get rid of the extra now."],
-  "heat-recycling": ["heated last", "Find out where you can hand in the device on the day before you quit."],
+  "heat-last-pack": ["heated last", "Count your sticks against what this step allows, and get rid of the extra now."],
+  "heat-recycling": ["heated last", "Find out where the device can be recycled, so that it can go when you stop."],
   "heat-no-cigarettes": ["heated zero", "Check coats, bags and the car for stray sticks and old cigarettes."],
   "heat-pocket": ["heated zero", "Put a pen or a small bottle of water where you used to carry the device."],
 
   "tob-table": ["tobacco early", "Clear {kit} off tables and worktops. What you can see, you want."],
-  "tob-standing": ["tobacco early", "Pick one chair where you often have a {use}, and retire it from that job."],
+  "tob-standing": [
+    "tobacco early",
+    "Make the first ten minutes after you get home free of tobacco, and give them another job.",
+  ],
   "tob-waiting": ["tobacco early", "Choose something else to do while you wait for a bus, a kettle or a friend."],
   "tob-reward": [
     "tobacco early|halfway",
@@ -106,7 +123,7 @@ export const TOBACCO_ACTIONS = {
   "tob-mints": ["tobacco halfway|late", "Put mints or sugar-free gum in the pocket where you carry {kit}."],
   "tob-honest-look": [
     "tobacco halfway|late",
-    "Give one {use} your full attention, taste and all, and write down what it was really like.",
+    "The next time that you have a {use} anyway, give it your full attention, and note what it was really like.",
   ],
   "tob-gifts": ["tobacco late", "Tell anyone who buys or lends you {many} that you would rather they didn’t."],
   "tob-old-spot": [

@@ -4,13 +4,13 @@ export const STEP_DAY_TIPS = {
   first: [
     "A new limit today: {limit}. Start as late as you can, and the rest has less to cover.",
     "First day at {limit}. Decide now which moment the cut comes out of.",
-    "Today’s number is {limit}. It only has to work until midnight.",
-    "{Limit} from today. If it feels tight, that is the newness, and it wears off.",
+    "Today’s limit is {limit}. You only have to think as far as midnight.",
+    "Down to {limit} from today. If it feels tight, that usually eases in a few days.",
   ],
   again: [
     "Another round at {limit}. You know where it gets hard now, so start there.",
     "Same limit, fresh days. Open this step to see which hours ran over.",
-    "A step can take two goes. Change one thing this time, and keep the rest.",
+    "A step can take more than one go. Change one thing this time, and keep the rest.",
     "You have more time at {limit}, and nothing is lost. Aim for today alone.",
   ],
   third: [
@@ -18,6 +18,12 @@ export const STEP_DAY_TIPS = {
     "Day three. If you are irritable, tell someone why, and get outside for a bit.",
     "Two days of this limit are behind you. Do again whatever helped.",
     "By the third day the hard hour has usually shown itself. Have a plan ready for it.",
+  ],
+  cutEve: [
+    "Your first cut is next. Open that step today, and tick off one thing.",
+    "Look back over your log. Which {use} would you miss least?",
+    "The watching is nearly done. Which time of day turned out to be the busiest?",
+    "Before the first cut, tell one person that it is coming.",
   ],
   quitEve: [
     "Zero is next. Before bed, clear out what is left and tell someone.",
@@ -41,12 +47,12 @@ export const OPENING_TIPS = {
 
 /** One for each day from the quit date. */
 export const QUIT_DAY_TIPS = [
-  "Quit day. Don’t think about for ever. Get through the next craving, and stay busy.",
-  "Day two can be the loudest. Eat, drink water, and let everything else be easy.",
-  "Day three is usually the peak. From here, cravings tend to come further apart.",
-  "Sleeping badly or dreaming vividly? That is common, and it settles within weeks.",
+  "Quit day. Never mind the months ahead. Get through the next craving, and stay busy.",
+  "Day two. Eat, drink water, and let everything else be easy.",
+  "The first three days are usually the hardest. After this one, cravings tend to come further apart.",
+  "Sleeping badly or dreaming vividly? That is common, and it usually settles within weeks.",
   "If it is hard to focus, work in short bursts and walk in between.",
-  "Feeling better can make “just one” seem harmless. Keep your guard up a little longer.",
-  "Day seven. Do something to mark it, and tell the people who helped.",
-  "Going back is likeliest in the first eight days, and this is the eighth.",
+  "A good day can make “just one” seem harmless. Keep your guard up a little longer.",
+  "Day seven. However it has gone, mark it, and thank the people who helped.",
+  "The first eight days are when people most often go back. This is the eighth, so keep your plans close.",
 ];

@@ -6,7 +6,7 @@ const VAPE = [
   "Keep puffs short. Long pulls can bring back the nicotine that you have just cut.",
   "Leave the vape outside the bedroom, and the day starts with a choice instead of a reflex.",
   "Change one thing at a time. While the amount comes down, keep the strength as it is.",
-  "If cigarettes start to appeal, vape instead and let the step take longer.",
+  "If cigarettes start to appeal, ease off the cuts. A longer step is far better than smoking.",
 ];
 
 const LIP = [
@@ -21,18 +21,18 @@ const MEDICINE = [
   "Ask before each {use}: is this a craving, or does my mouth just want something?",
   "If smoking starts to appeal, slow down. Staying off cigarettes comes first.",
   "Keep the plain kind within reach and the nicotine kind a walk away.",
-  "Nicotine {many} look like sweets. Keep them high up, away from children and pets.",
-  "A pharmacist can answer questions about your {many}, with no appointment.",
+  "To a child, a {use} can look like a sweet. Keep the pack high up, away from children and pets.",
+  "A pharmacist can answer your questions about {habit}, usually with no appointment.",
 ];
 
 export const PRODUCT_TIPS = {
   cigarette: [
-    "Smoke each one as you always did. Deeper drags take back what the cut gave you.",
+    "Watch for deeper drags. They take back what a cut gives you.",
     "Carry only today’s cigarettes. A full pack makes the limit feel like a suggestion.",
     "When others go out to smoke, take the break too, and walk the other way.",
     "You don’t have to finish a cigarette just because you lit it.",
     "A borrowed cigarette counts. Log it, and the picture stays true.",
-    "Smoke without your phone or a drink. On its own, a cigarette is less interesting.",
+    "Keep cigarettes apart from your phone and your drink. On their own, they are less interesting.",
     "“Light” cigarettes are no help: people just draw on them harder.",
     "Wash your hands after smoking. The smell on your fingers is a cue for the next.",
   ],
@@ -55,8 +55,8 @@ export const PRODUCT_TIPS = {
   pod: [
     ...VAPE,
     "Hold the pod up to the light before you vape. The level is your gauge.",
-    "If a quarter goes early, slow the next one. The day can still come out right.",
-    "Leave spare pods at home, so that the one in the device has to last.",
+    "If the level drops early, slow down. The day can still come out right.",
+    "Take out only what today’s limit allows, and leave the other pods at home.",
   ],
   disposable: [
     ...VAPE,
@@ -78,13 +78,13 @@ export const PRODUCT_TIPS = {
   ],
   gum: [
     ...MEDICINE,
-    "Chew a little, then rest it in your cheek. Steady chewing wastes a piece.",
+    "Nicotine gum isn’t chewed like ordinary gum. Your pack shows how to rest it in your cheek.",
     "Food or drink just before a piece makes it work less well. Leave 15 minutes.",
     "Ordinary gum needs no logging. Have it as often as you like.",
   ],
   lozenge: [
     ...MEDICINE,
-    "Let a lozenge dissolve by itself. Crunching it only brings the next one closer.",
+    "Lozenges are made to dissolve by themselves. If you want to crunch, make it a plain mint.",
     "Never follow one lozenge straight away with another. Have water in between.",
     "A plain mint takes nearly as long as a lozenge, which is often long enough.",
   ],
@@ -92,7 +92,7 @@ export const PRODUCT_TIPS = {
 
 export const PHASE_TIPS = {
   watching: [
-    "Log first, then use. That small pause is already a change.",
+    "Log before rather than after. That small pause is already a change.",
     "Notice what happened just before you wanted it. That is the cue.",
     "Missed one? Add it in the Day log. A true record is worth more than a tidy one.",
     "Ask of one {use} today: did I enjoy that, or did it just happen?",
@@ -108,12 +108,12 @@ export const PHASE_TIPS = {
     "A few minutes of brisk walking is one of the best-tested ways to shrink an urge.",
     "The later your first {use}, the less day the rest has to cover.",
     "Change one small thing about a usual moment: the seat, the cup or the route.",
-    "One day over the limit moves no dates. Log it and carry on.",
+    "It takes several days over the limit to move any dates. If today is one, log it and carry on.",
     "Tell one more person what you are doing. It gets more real each time.",
   ],
   halfway: [
     "Look back at your first limit. Today’s would have seemed a long way off.",
-    "Hungry, tired or bored? Each can pass for a craving, and has a better cure.",
+    "Hungry, tired or bored? Each can pass for a craving, and has a better answer.",
     "An urge levels off by itself. Watch one today as if it were someone else’s.",
     "Keep your breaks, even the ones that no longer have nicotine in them.",
     "Going out? Decide your number first, and take only that.",
@@ -122,9 +122,9 @@ export const PHASE_TIPS = {
     "Nicotine close to bedtime is linked with broken sleep. Try finishing earlier.",
   ],
   late: [
-    "Most of your day is already nicotine-free. Zero is more of the same.",
-    "Have one at a dull moment instead of a favourite one. It makes it easier to leave.",
-    "These cuts are small in number and large in share. Go gently with yourself.",
+    "Every gap that you get through now is practice for zero.",
+    "Meet one favourite moment without nicotine today. It makes the rest easier to leave.",
+    "Near the end, the same drop is a bigger share of what is left. Go gently with yourself.",
     "Leave {kit} at home for one errand today.",
     "“I could just stay at this level” is a common thought. Look at your quit date again.",
     "Think of your hardest moment yesterday. Whatever got you through will work at zero.",
@@ -132,12 +132,12 @@ export const PHASE_TIPS = {
     "A few minutes of a visual puzzle can crowd out a craving.",
   ],
   free: [
-    "A craving after days of quiet is an old cue firing. It passes like the others.",
+    "A craving after days of quiet usually means an old cue, such as a place or a person. It passes like the others.",
     "Alcohol and good company catch many people out. Decide before you go.",
     "Hungrier than before? That is common, and can last a while. Keep easy snacks about.",
-    "Look at the savings jar, and spend a little of it on purpose.",
-    "If you slip, log it, get rid of the rest, and carry on from that hour.",
-    "Each first without nicotine, a trip or a party or a row, makes the second easier.",
+    "Look in Progress at how much you have gone without, and give yourself something for it.",
+    "If you slip, log it and carry on from that hour. The days behind you still count.",
+    "The first trip, party or row without nicotine is the hardest. The second is easier.",
     "If a low mood is heavy or lasts over two weeks, talk to a doctor.",
     "Thank someone who helped. It reminds you both how far this has come.",
   ],
@@ -145,12 +145,12 @@ export const PHASE_TIPS = {
 
 /** These take the product's turn once there is nothing left to ration. */
 export const AFTER_QUITTING_TIPS = [
-  "Missing {habit} now and then doesn’t mean that you want it back.",
+  "Missing {habit} now and then doesn’t mean that you want to go back.",
   "“Just one” is how it usually starts again. None is easier than one.",
-  "If you come across {kit} in an old coat or drawer, get it out of the house today.",
+  "If a forgotten supply turns up in a coat or drawer, clear it out before an urge finds it.",
   "“{iDont}” is a complete answer. You owe nobody the story.",
   "Keep the breaks that {habit} used to give you. You still need the rest.",
   "Stress will come again. Know now what you will reach for instead of nicotine.",
-  "Dreaming about {habit} is common, and waking up relieved is a good sign.",
+  "Someone you know may be thinking of stopping too. Tell them what helped you.",
   "Think of one place where you no longer miss {habit}. There will be more.",
 ];
