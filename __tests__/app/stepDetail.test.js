@@ -19,6 +19,8 @@ test("a Staircase row opens its step, and previous and next stop at the ends", a
   shows("step-limit", "2cigarettes a day");
   shows("step-share", "50%");
   shows("step-dates", "Starts in 63 days");
+  shows("step-fallback", "If the half-day gets too hard");
+  shows("step-pledge", "No more than 2 cigarettes a day");
   lacks("step-progress");
   await tap("step-next");
   shows("quit-guide", /The day before.*first three days.*first week.*After a slip/);
@@ -113,7 +115,7 @@ test("an extended step gets a second round, and a past step says how it went", a
   shows("second-round", "Round 2");
   await tap("step-previous");
   shows("step-outlook", "Within the limit on 7 of 7 days");
-  lacks("step-supplies");
+  ["step-supplies", "step-pledge", "step-fallback"].forEach(lacks);
   lacks("write-18-2");
 });
 

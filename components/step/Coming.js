@@ -3,7 +3,7 @@ import { space } from "../../src/design";
 import { Card, Glyph, Group, Text } from "../ui";
 import { Section } from "./Section";
 
-export function Coming({ behind, title, briefing, notices }) {
+export function Coming({ behind, title, briefing, fallback, notices }) {
   return (
     <Section title={behind ? "What it was about" : "What is coming"}>
       <Card>
@@ -11,6 +11,11 @@ export function Coming({ behind, title, briefing, notices }) {
           {title}
         </Text>
         <Text testID="step-briefing">{briefing}</Text>
+        {behind ? null : (
+          <Text tone="muted" testID="step-fallback">
+            {fallback}
+          </Text>
+        )}
       </Card>
       <Group title="People often notice" testID="step-notices">
         {notices.map((notice) => (

@@ -4,7 +4,7 @@ import { corner, space } from "../../src/design";
 import { Glyph, Group, Notice, Text, Touch } from "../ui";
 import { Section } from "./Section";
 
-export function Preparation({ ref, checklist, ticked, supplies, caution, onToggle }) {
+export function Preparation({ ref, checklist, ticked, pledge, supplies, caution, onToggle }) {
   const styles = useStyles();
   const count = (
     <Text
@@ -37,6 +37,7 @@ export function Preparation({ ref, checklist, ticked, supplies, caution, onToggl
           </Touch>
         ))}
       </Group>
+      {pledge ? <Text testID="step-pledge">{pledge}</Text> : null}
       {supplies ? (
         <Group title="How much to buy">
           <Notice accessible title={supplies.headline} text={supplies.text} testID="step-supplies" />

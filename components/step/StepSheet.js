@@ -78,7 +78,13 @@ export function StepSheet() {
           {detail.secondRound ? <SecondRound {...detail.secondRound} /> : null}
         </View>
         {behind ? howItGoes : null}
-        <Coming behind={behind} title={detail.title} briefing={detail.briefing} notices={detail.notices} />
+        <Coming
+          behind={behind}
+          title={detail.title}
+          briefing={detail.briefing}
+          fallback={detail.fallback}
+          notices={detail.notices}
+        />
         {detail.quitGuide ? <QuitGuide ref={guide} parts={detail.quitGuide} /> : null}
         <YourDay
           ref={day}
@@ -92,6 +98,7 @@ export function StepSheet() {
           ref={preparation}
           checklist={detail.checklist}
           ticked={ticked}
+          pledge={behind ? null : detail.pledge}
           supplies={detail.supplies}
           caution={detail.caution}
           onToggle={toggle}
