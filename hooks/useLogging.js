@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useDeferredValue, useEffect, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 import { UNDO_MS } from "../constants/limits";
 import { announce, feelTap } from "../services/feedback";
@@ -43,5 +43,7 @@ export function useLogging() {
     dispatch(deleteUse(toast.log));
   }
 
-  return { log, toast, undo };
+  // The ring is drawn first, and the toast in the frame after.
+  const shown = useDeferredValue(toast);
+  return { log, toast: toast && shown, undo };
 }
