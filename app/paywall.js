@@ -1,7 +1,6 @@
 import { SignInButton } from "../components/account";
-import { Waiting } from "../components/forms";
 import { Benefits, Offerings } from "../components/paywall";
-import { Button, ErrorText, Notice, Page, PageBar } from "../components/ui";
+import { Button, ErrorText, Notice, Page, PageBar, Waiting } from "../components/ui";
 import { goHome } from "../hooks/navigation";
 import { usePaywall } from "../hooks/usePaywall";
 import { formatDay } from "../utils/format/dates";

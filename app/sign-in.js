@@ -1,5 +1,5 @@
 import { maybeCompleteAuthSession } from "expo-web-browser";
-import { Waiting } from "../components/forms";
+import { Waiting } from "../components/ui";
 import { CodeStep, EmailStep, JoiningStep, OtherAccountStep } from "../components/signIn";
 import { useSignIn } from "../hooks/useSignIn";
 

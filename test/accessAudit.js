@@ -60,9 +60,12 @@ export const layoutProblems = (page) =>
     const shown = [...scope.querySelectorAll("div, h1, h2, h3, span")].filter(
       (part) => part.checkVisibility() && !part.closest("[aria-hidden=true]"),
     );
-    const sticksOut = (part) =>
-      part.matches("[dir=auto]") &&
-      (part.getBoundingClientRect().right > innerWidth + 1 || part.getBoundingClientRect().left < -1);
+    const scrollsSideways = (part) =>
+      part && (getComputedStyle(part).overflowX === "auto" || scrollsSideways(part.parentElement));
+    const sticksOut = (part) => {
+      const { left, right } = part.getBoundingClientRect();
+      return part.matches("[dir=auto]") && (left < -1 || right > innerWidth + 1) && !scrollsSideways(part);
+    };
     const cramped = (part) =>
       getComputedStyle(part).overflowY === "auto" && part.scrollHeight > part.clientHeight && part.clientHeight < 120;
     return [

@@ -1,14 +1,11 @@
 import { useEffect, useState } from "react";
 
-// Soon enough that the whole app is there if the network then drops, and late enough not to slow the first screen.
-const PRELOAD_MS = 700;
-
 let loaded = null;
 
 const load = async () => (loaded = await import("./allRoutes"));
 
-// A failure here is tried again by the first route that needs it.
-setTimeout(() => load().catch(() => {}), PRELOAD_MS);
+// Fetched at once, so the whole app is there if the network then drops. A route that needs it tries again.
+load().catch(() => {});
 
 /** Stands in for a route of the second part. It does without Suspense, which holds a screen back for 300 ms. */
 export function laterRoute(file) {

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import { useAccount, useSyncStatus } from "../../hooks/useAccount";
 import { describeSync } from "../../utils/sync/wording";
-import { Waiting } from "../forms";
-import { Card, Confirm, ErrorText, Group, Row } from "../ui";
+import { Card, Confirm, ErrorText, Group, Row, Waiting } from "../ui";
 import { SignOutQuestion } from "./SignOutQuestion";
 
 const openSignIn = () => router.push("/sign-in");

@@ -17,6 +17,8 @@ function Face({ label, selectedLabel }) {
   );
 }
 
+const Anchor = (props) => <Touch {...props} style={{ borderRadius: corner.control }} />;
+
 function Option({ option, value, onSelect, toggleMenu }) {
   const styles = useStyles();
   const chosen = option.value === value;
@@ -55,7 +57,7 @@ export function Select({ control, name, label, options, testID }) {
           value={field.value}
           onSelect={field.onChange}
           testID={testID}
-          Touchable={Touch}
+          Touchable={Anchor}
           CustomDropdownInput={Face}
           CustomDropdownItem={Option}
           menuContentStyle={styles.menu}

@@ -3,4 +3,3 @@ export { Field, TextBox } from "./Field";
 export { HourGrid } from "./HourGrid";
 export { Select } from "./Select";
 export { TimeField } from "./TimeField";
-export { Waiting } from "./Waiting";

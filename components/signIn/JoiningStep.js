@@ -8,8 +8,7 @@ import { selectAwaitingPlan } from "../../storage/accountSelectors";
 import { formatAmount } from "../../utils/format/amounts";
 import { PROBLEMS } from "../../utils/sync/wording";
 import { SignOutQuestion } from "../account";
-import { Waiting } from "../forms";
-import { Button, Card, ErrorText, Notice, Page, Text } from "../ui";
+import { Button, Card, ErrorText, Notice, Page, Text, Waiting } from "../ui";
 
 /** Shown from signing in until all of the account's records are here. */
 export function JoiningStep() {

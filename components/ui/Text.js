@@ -9,6 +9,8 @@ export function Text({ variant = "body", tone = "ink", heading, centered, style,
     <NativeText
       role={heading ? "heading" : undefined}
       aria-level={heading}
+      // The hero figure starts out larger than any other text can grow.
+      maxFontSizeMultiplier={variant === "hero" ? 1.2 : undefined}
       style={[variants[variant], tones[tone], centered && styles.centered, style]}
       {...rest}
     />

@@ -9,3 +9,4 @@ export { Mark } from "./Mark";
 export { Page, PageBar, PageScroll, PageTitle, useColumn } from "./Page";
 export { Text } from "./Text";
 export { Touch } from "./Touch";
+export { Waiting } from "./Waiting";

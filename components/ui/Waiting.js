@@ -2,7 +2,8 @@ import { ActivityIndicator, View } from "react-native";
 import Spinner from "react-native-loading-spinner-overlay";
 import { themed, useColors } from "../../context/theme";
 import { space } from "../../src/design";
-import { Card, Text } from "../ui";
+import { Card } from "./Card";
+import { Text } from "./Text";
 
 /** Covers the screen while `label` is set. */
 export function Waiting({ label }) {
