@@ -63,6 +63,14 @@ test("a safety reply comes at once with no server, and an over-long message is r
   expect(see("chat-input").props.value).toHaveLength(2001);
 });
 
+test("a message that only hints at distress gets a pointer to help while it waits", async () => {
+  await openCoach();
+  await say("What is my next step?");
+  expect(screen.queryByTestId("chat-help")).toBeNull();
+  await say("I feel so alone");
+  expect(see("chat-help")).toHaveTextContent(/crisis line/);
+});
+
 test("earlier days load on demand, and a hidden chat is not drawn again by a tap on Log", async () => {
   const chat = range(40).map((back) => {
     const at = `${addDays(START, -back)}T08:00:00.000Z`;

@@ -30,6 +30,8 @@ test("check 7: five days over move the next step and the quit date by a week, wi
   expect(screen.queryByText(/streak|reset|fail|relapse/i, { includeHiddenElements: true })).toBeNull();
   await restartApp();
   expect(see("ring-value")).toHaveTextContent("0/20");
+  expect(see("extension-news")).toHaveTextContent(/7 more days/);
+  expect(see("quit-date")).toHaveTextContent("Quit date March 24, 2027, in 70 days");
 });
 
 test("rows say whether a step is past, current or ahead", async () => {

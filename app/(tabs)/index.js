@@ -1,7 +1,7 @@
 import { ComingBack } from "../../components/comingBack";
 import { PlanKeptNotice } from "../../components/account";
 import { StorageNotice } from "../../components/shell";
-import { Gaps, LogDock, Motivation, Ring, TodayHeader, TodayPreview } from "../../components/today";
+import { ExtensionNews, Gaps, LogDock, Purpose, Ring, TodayHeader, TodayPreview } from "../../components/today";
 import { TodayGuidance } from "../../components/todayGuidance";
 import { Page, PageScroll } from "../../components/ui";
 import { useToday } from "../../hooks/useToday";
@@ -21,7 +21,8 @@ export default function TodayScreen() {
             <Ring today={today} limit={timeline.current.dailyLimit} unit={unit} />
             <ComingBack />
             <Gaps today={today} />
-            <Motivation text={motivation} />
+            <Purpose motivation={motivation} timeline={timeline} />
+            <ExtensionNews timeline={timeline} />
             <TodayGuidance />
           </>
         ) : (

@@ -4,7 +4,8 @@ import { View } from "react-native";
 import { NO_ADVICE_LINE } from "../../content/coach/prompts";
 import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
-import { Button, Card, ErrorText, Text } from "../ui";
+import { helpLineFor } from "../../utils/coach/safety";
+import { Button, Card, ErrorText, Notice, Text } from "../ui";
 
 const PENDING_LINES = {
   offline: "Coach will reply when you're back online",
@@ -12,6 +13,12 @@ const PENDING_LINES = {
   server: "The server had trouble. Trying again…",
   device: "Coach will reply once this device has room to save",
 };
+
+/** A message that waits for the coach should not also wait for a pointer to help. */
+function HelpMeanwhile({ text }) {
+  const line = helpLineFor(text);
+  return line ? <Notice tone="ochre" testID="chat-help" text={line} /> : null;
+}
 
 function Delivery({ message, holdUp, onRetry }) {
   const styles = useStyles();
@@ -63,7 +70,10 @@ export const Exchange = memo(function Exchange({ message, reply, live, holdUp, o
             </Text>
           </Card>
         ) : (
-          <Delivery message={message} holdUp={holdUp} onRetry={onRetry} />
+          <View style={styles.exchange}>
+            <Delivery message={message} holdUp={holdUp} onRetry={onRetry} />
+            <HelpMeanwhile text={message.text} />
+          </View>
         )}
       </View>
     </View>

@@ -49,7 +49,10 @@ export function Thread({ exchanges, isNew, holdUp, showEarlier, send, retry }) {
   const days = exchanges.map(({ at }) => dayOf(at));
   return (
     <PageScroll first keyboardDismissMode="interactive" {...scrollProps}>
-      <PageTitle title="Coach" subtitle="Automatic answers from your own plan and logs, at any hour." />
+      <PageTitle
+        title="Coach"
+        subtitle="Automatic answers from your own plan and logs. In a crisis, call a crisis line or your local emergency number."
+      />
       {isNew ? <PromptList onPick={send} /> : null}
       {showEarlier ? (
         <Button

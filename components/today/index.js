@@ -1,6 +1,6 @@
 export { Gaps } from "./Gaps";
 export { LogDock } from "./LogDock";
-export { Motivation } from "./Motivation";
+export { ExtensionNews, Purpose } from "./PlanNotes";
 export { Ring } from "./Ring";
 export { TodayHeader } from "./TodayHeader";
 export { TodayPreview } from "./TodayPreview";

@@ -1,9 +1,0 @@
-import { Text } from "../ui";
-
-export function Motivation({ text }) {
-  return text ? (
-    <Text tone="muted" centered testID="motivation">
-      “{text}”
-    </Text>
-  ) : null;
-}
