@@ -27,6 +27,13 @@ export default function WelcomeScreen() {
       <Text variant="caption" tone="faint">
         {DISCLAIMER}
       </Text>
+      <Button
+        small
+        kind="quiet"
+        label="Privacy and terms"
+        testID="welcome-legal"
+        onPress={() => router.push("/about/privacy")}
+      />
     </Page>
   );
 }

@@ -38,10 +38,11 @@ browserTest("“I used” opens the sheet over Today, ready to save", async (ope
 
 browserTest("Panic, Progress and Settings work offline, unopened before", async (open) => {
   const app = await open({ records: [...subscriberRecords(), ...logsByCount(START, [12])], at: `${START}T23:30Z` });
-  await app.see("log-button").waitFor();
-  await app.page.waitForLoadState("networkidle");
+  // Once any other tab has opened, the browser has the whole app.
+  await app.tap("tab-staircase");
+  await app.see("staircase").waitFor();
   await app.context.setOffline(true);
-  for (const id of ["panic-button", "panic-close", "tab-progress"]) await app.tap(id);
+  for (const id of ["tab-today", "panic-button", "panic-close", "tab-progress"]) await app.tap(id);
   await app.reads("savings-amount", "US$4.00");
   const { records } = await exported(app);
   assert.equal(records.filter(({ type }) => type === "UseLog").length, 12);
@@ -50,14 +51,14 @@ browserTest("Panic, Progress and Settings work offline, unopened before", async 
   await app.page.getByText("What the app keeps").waitFor();
 });
 
-browserTest("the pace dropdown opens more than once, and Back asks before losing the choice", async (open) => {
+browserTest("the pace dropdown opens more than once, and the back arrow asks first", async (open) => {
   const { page, tap, reads } = await open({ records: subscriberRecords(), path: "/settings" });
   for (const id of ["setting-pace", "pace-select", "option-gentle"]) await tap(id);
-  await reads("new-quit-date", /26 May 2027/);
+  await reads("new-quit-date", /New quit date: 26 May 2027/);
   await page.getByTestId("option-gentle").waitFor({ state: "detached" });
   for (const id of ["pace-select", "option-brisk"]) await tap(id);
   await page.getByTestId("option-brisk").waitFor({ state: "detached" });
-  await page.evaluate(() => history.back());
+  await tap("setting-back");
   for (const id of ["confirm-no", "setting-save", "tab-staircase"]) await tap(id);
   await page.getByText(/Quit date 12 February 2027/).waitFor();
 });

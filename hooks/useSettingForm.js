@@ -14,7 +14,7 @@ import { useAskForAlerts } from "./useAlerts";
 const GIVES_FIGURES_MEANING = ["productType", "vapeUnit", "currency"];
 const SHAPES_ALERTS = ["riskyHours", "alertLeadMin", "debriefTime"];
 
-/** Holds back every way off the screen, the phone's own included, while there are unsaved changes. */
+/** Holds back leaving while there are unsaved changes. The router does not report a browser's own Back button. */
 function useLeavingQuestion(unsaved) {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState(null);

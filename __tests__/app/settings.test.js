@@ -1,4 +1,4 @@
-import { goTo, openApp, restartApp, screen, see, services, storedRecords, tap, type } from "../../test/renderApp";
+import { openApp, restartApp, screen, see, services, storedRecords, tap, type } from "../../test/renderApp";
 import { START, logsByCount, subscriberRecords } from "../../test/samples";
 import { selectTimeline } from "../../storage/selectors";
 
@@ -142,8 +142,9 @@ test("restore reports success, and a refusal with its cause", async () => {
 });
 
 test("the legal texts open before onboarding", async () => {
-  await openApp({ url: "/about/privacy" });
+  await openApp();
+  await tap("welcome-legal");
   expect(screen.getByText("What the app keeps")).toBeOnTheScreen();
-  await goTo("/about/terms");
+  await tap("legal-other");
   expect(screen.getByText("A habit tool")).toBeOnTheScreen();
 });
