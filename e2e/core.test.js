@@ -55,6 +55,7 @@ browserTest("the currency follows the locale, and its list opens more than once"
   };
   await assert.rejects(answerQuestions({ ...app, tap: next }), /reached the cost/);
   await app.see("currency-select").getByText("JPY").waitFor();
+  assert.equal(await app.see("currency-select").evaluate((select) => select === document.activeElement), false);
   for (const code of ["EUR", "SEK"]) {
     await app.tap("currency-select");
     await app.tap(`option-${code}`);

@@ -38,11 +38,9 @@ browserTest("“I used” opens the sheet over Today, ready to save", async (ope
 
 browserTest("Panic, Progress and Settings work offline, unopened before", async (open) => {
   const app = await open({ records: [...subscriberRecords(), ...logsByCount(START, [12])], at: `${START}T23:30Z` });
-  // Once any other tab has opened, the browser has the whole app.
-  await app.tap("tab-staircase");
-  await app.see("staircase").waitFor();
+  await app.shows("log-button");
   await app.context.setOffline(true);
-  for (const id of ["tab-today", "panic-button", "panic-close", "tab-progress"]) await app.tap(id);
+  for (const id of ["panic-button", "panic-close", "tab-progress"]) await app.tap(id);
   await app.reads("savings-amount", "US$4.00");
   const { records } = await exported(app);
   assert.equal(records.filter(({ type }) => type === "UseLog").length, 12);

@@ -4,8 +4,8 @@ let loaded = null;
 
 const load = async () => (loaded = await import("./allRoutes"));
 
-// Fetched at once, so the whole app is there if the network then drops. A route that needs it tries again.
-load().catch(() => {});
+/** If this fails, the first route that needs the second part tries again. */
+export const preloadLaterRoutes = () => load().catch(() => {});
 
 /** Stands in for a route of the second part. It does without Suspense, which holds a screen back for 300 ms. */
 export function laterRoute(file) {

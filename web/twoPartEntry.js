@@ -2,7 +2,7 @@
 // Today and Welcome need, then everything else. Splitting by route would load whatever any two routes share up front.
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
-import { laterRoute } from "./laterRoute";
+import { laterRoute, preloadLaterRoutes } from "./laterRoute";
 
 const firstRoutes = require.context("../app", true, /(_layout|\(tabs\)\/index|welcome)\.js$/);
 
@@ -10,3 +10,6 @@ const routes = (file) => (firstRoutes.keys().includes(file) ? firstRoutes(file) 
 routes.keys = () => process.env.EXPO_PUBLIC_ROUTE_FILES.split(",");
 
 registerRootComponent(() => <ExpoRoot context={routes} />);
+
+// At once, so that the whole app is there if the network then drops.
+preloadLaterRoutes();

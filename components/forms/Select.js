@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
@@ -44,8 +45,14 @@ export function Select({ control, name, label, options, testID }) {
   const { field } = useController({ control, name });
   // Paper's menu fades out on mounting and on closing, and stays shut if it is opened during a fade. So: no fades.
   const theme = useTheme();
+  // In a browser that first fade also ends by taking the focus, which an inert part cannot be given.
+  const [mounting, setMounting] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setMounting(false));
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View style={styles.field}>
+    <View inert={mounting} style={styles.field}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
