@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
+import { DELAYED_TIMING } from "../content/guidance/times";
 import { selectNow, selectProfile, selectRecords, selectSummaries, selectTimeline } from "../storage/selectors";
 import { dailyTip } from "../utils/guidance/dailyTip";
 import { ifThenAt } from "../utils/guidance/ifThen";
@@ -17,6 +18,6 @@ export function useTodayGuidance() {
   return {
     tip: dailyTip(timeline),
     ifThen: ifThenAt({ timeline, profile, records, hour }),
-    nextStep: preview && (delayed ? { ...preview, timing: "After one more round" } : preview),
+    nextStep: preview && (delayed ? { ...preview, timing: DELAYED_TIMING } : preview),
   };
 }

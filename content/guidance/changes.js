@@ -76,22 +76,3 @@ export const PLEDGES = [
     "Put this one in writing: “No more than {limit} a day.” Sign it, and keep it with {kit}.",
   ],
 ];
-
-/** For a past step with every day logged and within the limit. */
-export const PRAISE = {
-  baseline: "You now have a true picture to cut from.",
-  cut: "You kept to it every day. Well done.",
-  zero: "Not one, on any day. You did that.",
-};
-
-/** What to do about supplies, after the amount. The first that fits is used. */
-export const BUYING_NOTES = [
-  ["zero paid", "Put what you would have spent towards something that you want."],
-  ["zero", "If someone else supplies you, tell them that you have stopped."],
-  ["puff", "Puff counts on boxes are unreliable, so buy one refill at a time."],
-  [
-    "beforeZero !medicine",
-    "Use what you already have first. Anything spare would only be there to tempt you on quit day.",
-  ],
-  ["", "Count what you already have before you buy."],
-];

@@ -1,5 +1,21 @@
 // The words of "Your day at this limit". The first entry that fits is used. Beside a step's own traits, conditions here
-// can name `logs`, `bite`, `moreBlocks`, `alreadyFits` and `oneSlot`.
+// can name the flags that utils/guidance/dayAtLimit.js passes for that list.
+
+export const SOURCES = [
+  [
+    "!logs",
+    "From your answers and {statedHours}: {hours}. Your logs take over once you have {daysNeeded} recent days.",
+  ],
+  ["stated", "From your logs of the last two weeks, and {statedHours}: {hours}."],
+  ["", "From your logs of the last two weeks. Active hours: {hours}."],
+];
+
+export const STATED_HOURS = { corrected: "the waking hours that you set", assumed: "assumed waking hours" };
+
+export const ALL_DAY = "all day";
+
+/** Takes the place of a gap that would be too short to time. */
+export const HOURLY_LABEL = "In any hour, have at most";
 
 export const GAP_LABELS = [
   ["baseline metered", "Spread evenly, a quarter would last at least"],
@@ -7,6 +23,42 @@ export const GAP_LABELS = [
   ["metered oneSlot", "Make the quarter last at least"],
   ["metered", "Make each quarter last at least"],
   ["", "Between {uses}, leave at least"],
+];
+
+export const WAIT_LABELS = [
+  ["baseline", "After waking, your usual wait"],
+  ["", "After waking, hold off for at least"],
+];
+
+/** The questionnaire asks for a range, so the baseline gives that range back rather than a figure. */
+export const WAITS = [
+  ["baseline lateStart", "Over {time}"],
+  ["baseline", "Up to {time}"],
+  ["", "{time}"],
+];
+
+/** A limit in puffs, as sessions. `full` counts those of the whole size, and `rest` is the puffs left over. */
+export const SESSIONS = [
+  ["oneSlot", "That is one session of up to {limit}."],
+  ["oneFull", "That is one session of {session} puffs and one of {rest}, at most."],
+  ["rest", "That is {full} sessions of {session} puffs and one of {rest}, at most."],
+  ["", "That is {full} sessions of {session} puffs, at most."],
+];
+
+/** The picture in words, for one part of the day. Four hours are often less than a quarter of a pod, hence the shares. */
+export const PARTS_OF_DAY = [
+  ["metered none", "{hours}: none at this limit, usually {usualShare}% of your day’s vaping."],
+  ["metered", "{hours}: about {plannedShare}% of this limit, usually {usualShare}% of your day’s vaping."],
+  ["none", "{hours}: none at this limit, usually {usual}."],
+  ["", "{hours}: up to {planned} at this limit, usually {usual}."],
+];
+
+export const RISKY_HOURS_NOTE = "Risky hours: {blocks}.";
+
+export const ROUGH_AMOUNTS = [
+  ["none", "none"],
+  ["underOne", "less than {one}"],
+  ["", "about {nearest}"],
 ];
 
 export const BITE_NOTES = [

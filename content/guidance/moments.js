@@ -73,6 +73,12 @@ export const PRODUCT_PLANS = [
   ["lozenge", "I’ll let a plain mint dissolve first."],
 ];
 
+/** Opens the advice for an extended step. The first that fits is used. */
+export const OVERRUNS = [
+  ["hours", "On the days that went over, the extra built up most {hours}."],
+  ["", "No one time of day stood out last round."],
+];
+
 /** Takes the place of a moment's `secondRound` at zero, and in every other round. */
 export const PLAN_TACTIC = "Write an if-then plan below and use it every day, such as: “{plan}”";
 

@@ -1,6 +1,21 @@
 import { UNITS } from "../../constants/products.js";
 import { PACK_NOTICES } from "../../content/guidance/cautions.js";
-import { BITE_NOTES, CEILING_NOTE, GAP_LABELS, NIGHT_NOTE } from "../../content/guidance/day.js";
+import {
+  ALL_DAY,
+  BITE_NOTES,
+  CEILING_NOTE,
+  GAP_LABELS,
+  HOURLY_LABEL,
+  NIGHT_NOTE,
+  PARTS_OF_DAY,
+  RISKY_HOURS_NOTE,
+  ROUGH_AMOUNTS,
+  SESSIONS,
+  SOURCES,
+  STATED_HOURS,
+  WAITS,
+  WAIT_LABELS,
+} from "../../content/guidance/day.js";
 import { formatQuantity } from "../format/amounts.js";
 import { formatBlock, formatClock, formatDuration } from "../format/dates.js";
 import { range, sum } from "../numbers.js";
@@ -10,7 +25,7 @@ import { hoursIn, isNightSchedule, mainRiskyBlock } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { DAYS_FOR_A_PATTERN } from "./pattern.js";
 import { heaviestHours, isMetered, servingOf } from "./timetable.js";
-import { fill, firstFitting, withMore } from "./wording.js";
+import { caseOf, fill, firstFitting, withMore } from "./wording.js";
 
 const PART_HOURS = 4;
 const LATE_START_MIN = 60;
@@ -28,29 +43,25 @@ const partsOf = ({ startHour, length }) =>
 
 function roughly(amount, unit) {
   const { grain } = UNITS[unit];
-  if (amount === 0) return "none";
-  const nearest = Math.round(amount / grain) * grain;
-  return amount < grain * 0.75 ? `less than ${formatQuantity(grain, unit)}` : `about ${formatQuantity(nearest, unit)}`;
+  const words = { one: formatQuantity(grain, unit), nearest: formatQuantity(Math.round(amount / grain) * grain, unit) };
+  return firstFitting(ROUGH_AMOUNTS, caseOf({ none: amount === 0, underOne: amount < grain * 0.75 }, words));
 }
 
 function gapRule({ slots, gapMin, hourly }, unit, situation) {
-  if (gapMin < 2) return { label: "In any hour, have at most", value: formatQuantity(Math.max(...hourly), unit) };
+  if (gapMin < 2) return { label: HOURLY_LABEL, value: formatQuantity(Math.max(...hourly), unit) };
   return (slots > 1 || isMetered(unit)) && { label: firstFitting(GAP_LABELS, situation), value: lasting(gapMin) };
 }
 
-/** The questionnaire asks for a range, so the baseline gives that range back rather than a figure. */
-function waitRule({ waitMin }, step) {
-  if (step.index > 0) return { label: "After waking, hold off for at least", value: lasting(waitMin) };
-  const value = waitMin > LATE_START_MIN ? `Over ${lasting(LATE_START_MIN)}` : `Up to ${lasting(Math.max(5, waitMin))}`;
-  return { label: "After waking, your usual wait", value };
+function waitRule({ waitMin }, step, situation) {
+  const minutes = step.index > 0 ? waitMin : Math.min(LATE_START_MIN, Math.max(5, waitMin));
+  const here = withMore(situation, { lateStart: waitMin > LATE_START_MIN }, { time: lasting(minutes) });
+  return { label: firstFitting(WAIT_LABELS, here), value: firstFitting(WAITS, here) };
 }
 
-function sessionsInWords(plan, limit) {
+function sessionsInWords(plan, limit, situation) {
   const size = servingOf(plan);
   const [full, rest] = [Math.floor(limit / size), limit % size];
-  if (limit <= size) return limit > 1 && `That is one session of up to ${limit} puffs.`;
-  const sessions = full === 1 ? "one session" : `${full} sessions`;
-  return `That is ${sessions} of ${size} puffs${rest > 0 ? ` and one of ${rest}` : ""}, at most.`;
+  return firstFitting(SESSIONS, withMore(situation, { oneFull: full === 1, rest }, { full, rest }));
 }
 
 /** Logs show where the cut falls. Without them, the hours that the user named say more than an estimate can. */
@@ -67,25 +78,29 @@ const mayInvite = ({ usual, active }, { even, slots }, profile) =>
   partsOf(active).some((part) => totalIn(part, even) > totalIn(part, usual) * 1.1);
 
 function sourceInWords({ basis, hoursFrom, active }) {
-  const hours = formatBlock(active).replace("All day", "all day");
-  const stated = `${active.corrected ? "the waking hours that you set" : "assumed waking hours"}: ${hours}.`;
-  if (basis === "answers")
-    return `From your answers and ${stated} Your logs take over once you have ${DAYS_FOR_A_PATTERN} recent days.`;
-  return `From your logs of the last two weeks${hoursFrom === "stated" ? `, and ${stated}` : `. Active hours: ${hours}.`}`;
+  const words = {
+    hours: active.length === 24 ? ALL_DAY : formatBlock(active),
+    statedHours: STATED_HOURS[active.corrected ? "corrected" : "assumed"],
+    daysNeeded: DAYS_FOR_A_PATTERN,
+  };
+  return firstFitting(SOURCES, caseOf({ logs: basis === "logs", stated: hoursFrom === "stated" }, words));
 }
 
-/** The picture in words. Four hours are often less than a quarter of a pod, so metered units come as shares. */
 function pictureInWords({ active, usual }, planned, riskyHours, unit) {
   const parts = partsOf(active).map((block) => {
     const amount = totalIn(block, planned);
-    const shareOf = (amounts) => `${Math.round((100 * totalIn(block, amounts)) / sum(amounts))}%`;
-    const [allowed, usually] = isMetered(unit)
-      ? [`about ${shareOf(planned)} of`, `${shareOf(usual)} of your day’s vaping`]
-      : [`up to ${formatQuantity(amount, unit)} at`, roughly(totalIn(block, usual), unit)];
-    return `${formatBlock(block)}: ${amount > 0 ? allowed : "none at"} this limit, usually ${usually}.`;
+    const shareOf = (amounts) => Math.round((100 * totalIn(block, amounts)) / sum(amounts));
+    const metered = isMetered(unit);
+    const figures = metered
+      ? { plannedShare: shareOf(planned), usualShare: shareOf(usual) }
+      : { planned: formatQuantity(amount, unit), usual: roughly(totalIn(block, usual), unit) };
+    return firstFitting(
+      PARTS_OF_DAY,
+      caseOf({ metered, none: amount === 0 }, { hours: formatBlock(block), ...figures }),
+    );
   });
-  const risky = riskyBlocks(riskyHours).map(formatBlock).join(", ");
-  return [...parts, risky && `Risky hours: ${risky}.`].filter(Boolean).join(" ");
+  const blocks = riskyBlocks(riskyHours).map(formatBlock).join(", ");
+  return [...parts, blocks && fill(RISKY_HOURS_NOTE, { blocks })].filter(Boolean).join(" ");
 }
 
 /** When each quarter of a pod or disposable starts, and the time that it has to last until. */
@@ -120,9 +135,9 @@ export function dayAtLimit({ timeline: { plan }, profile }, step, situation, pat
   const here = withMore(situation, flags, words);
   const limited = step.dailyLimit > 0;
   const ahead = step.state !== "done";
-  const rules = limited && [gapRule(timetable, unit, here), waitRule(timetable, step)];
+  const rules = limited && [gapRule(timetable, unit, here), waitRule(timetable, step, here)];
   const notes = [
-    unit === "puff" && limited && sessionsInWords(plan, step.dailyLimit),
+    unit === "puff" && step.dailyLimit > 1 && sessionsInWords(plan, step.dailyLimit, here),
     ahead && firstFitting(BITE_NOTES, here),
     ahead && limited && step.index > 0 && mayInvite(pattern, timetable, profile) && CEILING_NOTE,
     hours.night && limited && NIGHT_NOTE,

@@ -1,16 +1,18 @@
+import { CUES, HOURS } from "../../content/guidance/times.js";
 import { formatHour } from "../format/dates.js";
 import { byText, ofType } from "../records/select.js";
 import { blockHolds, riskyBlocks } from "../time/riskyBlocks.js";
 import { placeOf } from "./ticks.js";
+import { fill } from "./wording.js";
 
 // A block is `{ startHour, length }`, or null for the general plan of someone with no risky hours.
 const keyOf = (block) => (block ? `${block.startHour}-${block.length}` : "general");
 
 export const hoursInWords = ({ startHour, length }) =>
-  `between ${formatHour(startHour)} and ${formatHour(startHour + length)}`;
+  fill(HOURS, { from: formatHour(startHour), to: formatHour(startHour + length) });
 
 export const cueOf = (block) =>
-  block && block.length < 24 ? `If a craving comes ${hoursInWords(block)}` : "If a craving comes";
+  block && block.length < 24 ? fill(CUES.block, { hours: hoursInWords(block) }) : CUES.general;
 
 /** An empty text clears the plan from this step on. */
 export function ifThenRecord(timeline, index, block, text) {

@@ -1,10 +1,10 @@
-import { MOMENTS, PLAN_TACTIC, PRODUCT_PLANS, SECOND_ROUND } from "../../content/guidance/moments.js";
+import { MOMENTS, OVERRUNS, PLAN_TACTIC, PRODUCT_PLANS, SECOND_ROUND } from "../../content/guidance/moments.js";
 import { daysOver } from "../plan/verdicts.js";
 import { isNightSchedule } from "./activeHours.js";
 import { hoursInWords } from "./ifThen.js";
 import { meanHourly } from "./pattern.js";
 import { heaviestHours } from "./timetable.js";
-import { allFitting, fill, firstFitting, withMore } from "./wording.js";
+import { allFitting, caseOf, fill, firstFitting, withMore } from "./wording.js";
 
 // [first hour, moment]
 const BY_DAY = [
@@ -42,9 +42,7 @@ export function secondRoundOf({ timeline: { plan }, summaries }, step, situation
   if (step.state !== "current" || step.extensions === 0) return null;
   const days = daysOver(step.windows.at(-2), step.dailyLimit, summaries, plan.unit);
   const hours = days.length > 0 ? heaviestHours(meanHourly(days, summaries, plan.unit), allowed) : null;
-  const where = hours
-    ? `On the days that went over, the extra built up most ${hoursInWords(hours)}.`
-    : "No one time of day stood out last round.";
+  const where = firstFitting(OVERRUNS, caseOf({ hours }, { hours: hours && hoursInWords(hours) }));
   const { secondRound, plans } = momentOf(hours, active);
   // At zero there is no supply to move about, and a further round should not get the advice that the last one had.
   const byPlan = step.dailyLimit === 0 || step.extensions % 2 === 0;

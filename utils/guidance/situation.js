@@ -1,5 +1,6 @@
 // A step's situation comes from the limits and the answers alone. Logs, dates and extensions play no part in it, which
 // is why they can never change a briefing or swap an action.
+import { NO_RISKY_HOURS } from "../../content/guidance/times.js";
 import { VOCABULARY } from "../../content/guidance/vocabulary.js";
 import { formatQuantity } from "../format/amounts.js";
 import { formatDuration, formatHour } from "../format/dates.js";
@@ -35,10 +36,7 @@ function personOf({ plan, steps }, profile) {
   return {
     active,
     traits: [plan.unit, VOCABULARY[plan.unit].family, bandOf(plan.nicScore), ...namesOf(flags)],
-    // A ticked action can outlive the hours that it names.
-    words: longest
-      ? { risky: hoursInWords(longest), riskyStart: formatHour(longest.startHour) }
-      : { risky: "whenever it comes", riskyStart: "your hardest hour" },
+    words: longest ? { risky: hoursInWords(longest), riskyStart: formatHour(longest.startHour) } : NO_RISKY_HOURS,
   };
 }
 

@@ -1,5 +1,6 @@
-import { formatCount } from "../format/amounts.js";
+import { TIMINGS } from "../../content/guidance/times.js";
 import { daysBetween } from "../time/days.js";
+import { caseOf, firstFitting } from "./wording.js";
 
 /** A step's place in the plan. Only "last" looks ahead, so a new pace never renames the steps behind the current one. */
 export function stageOf(steps, index) {
@@ -22,8 +23,10 @@ export function cutInto(steps, index) {
 
 /** How far off a step's start or end is, in words. Days left include today. */
 export function timingOf({ day }, { state, startDate, endDate }) {
-  if (state === "current") return day === endDate ? "Last day" : `${daysBetween(day, endDate) + 1} days left`;
-  const days = state === "done" ? daysBetween(endDate, day) : daysBetween(day, startDate);
-  if (state === "done") return days === 1 ? "Ended yesterday" : `Ended ${formatCount(days, "day")} ago`;
-  return days === 1 ? "Starts tomorrow" : `Starts in ${formatCount(days, "day")}`;
+  const days = {
+    upcoming: daysBetween(day, startDate),
+    current: daysBetween(day, endDate) + 1,
+    done: daysBetween(endDate, day),
+  }[state];
+  return firstFitting(TIMINGS, caseOf({ [state]: true, oneDay: days === 1 }, { days }));
 }

@@ -58,7 +58,7 @@ export function stepDetail(input) {
       suggestions: suggestionsFor(plan.block, pattern.active, situation),
     })),
     gains: gainsOf(input, step, ledger),
-    progress: progressOf(input, step, ledger),
+    progress: progressOf(input, step, situation, ledger),
     secondRound: secondRoundOf(input, step, situation, pattern, timetable.even),
     quitGuide: situation.stage === "zero" ? quitGuideOf(input, situation) : null,
   };

@@ -32,6 +32,9 @@ export const withMore = (situation, flags, words) => ({
   words: { ...situation.words, ...words },
 });
 
+/** A situation for texts that depend on nothing but their own flags and words. */
+export const caseOf = (flags, words) => withMore({ traits: [] }, flags, words);
+
 /** From `[condition, text]` pairs, every text that fits a situation, filled in. */
 export const allFitting = (pairs, { traits, words }) =>
   pairs.filter(([condition]) => holds(condition, traits)).map(([, text]) => fill(text, words));
