@@ -29,6 +29,7 @@ export function usePaywall() {
   }, [billing, loads]);
 
   async function unlock(label, action) {
+    if (waiting) return;
     setError(null);
     setWaiting(label);
     try {

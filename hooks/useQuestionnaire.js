@@ -1,14 +1,15 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
-import { BackHandler } from "react-native";
 import { useDispatch, useStore } from "react-redux";
+import { announce } from "../services/feedback";
 import { localCurrency } from "../services/localCurrency";
 import { finishQuestionnaire } from "../storage/actions/planActions";
 import { selectOnboarded, selectProfile } from "../storage/selectors";
 import { draftChanged } from "../storage/slices/deviceSlice";
 import { answersFromForm, answersSchema, blankAnswersForm, formFromAnswers } from "../utils/input/answersForm";
+import { usePhoneBack } from "./usePhoneBack";
 
 function startingPoint(state) {
   const profile = selectProfile(state);
@@ -20,11 +21,12 @@ function startingPoint(state) {
 export function useQuestionnaire(questions) {
   const store = useStore();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const [start] = useState(() => startingPoint(store.getState()));
   const [page, setPage] = useState(questions[start.page] ? start.page : 0);
   const form = useForm({ defaultValues: start.form, resolver: yupResolver(answersSchema) });
   const { subscribe, getValues, trigger, getFieldState } = form;
-  const { fields } = questions[page];
+  const { fields, title } = questions[page];
 
   useEffect(() => {
     const keep = () => dispatch(draftChanged({ page, form: JSON.parse(JSON.stringify(getValues())) }));
@@ -41,14 +43,12 @@ export function useQuestionnaire(questions) {
     });
   }, [page, fields, dispatch, subscribe, getValues, trigger, getFieldState]);
 
-  useEffect(() => {
-    if (page === 0) return undefined;
-    const hardware = BackHandler.addEventListener("hardwareBackPress", () => {
-      setPage(page - 1);
-      return true;
-    });
-    return () => hardware.remove();
-  }, [page]);
+  // A screen reader stays on Next while the question changes above it.
+  useEffect(() => announce(`Question ${page + 1}. ${title}`), [page, title]);
+
+  usePhoneBack(back, page > 0);
+  // The iOS swipe would leave the whole questionnaire rather than go back one question.
+  useEffect(() => navigation.setOptions({ gestureEnabled: page === 0 }), [navigation, page]);
 
   async function next() {
     if (!(await trigger(fields))) return;

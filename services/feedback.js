@@ -8,7 +8,7 @@ export const feelTap = () => impactAsync(ImpactFeedbackStyle.Medium).catch(harml
 
 export const feelChoice = () => selectionAsync().catch(harmless);
 
-/** Android and browsers read live regions by themselves. iOS has none. */
+/** Browsers read live regions by themselves. iOS has none, and on Android `Text` drops `aria-live`. */
 export function announce(message) {
-  if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  if (Platform.OS !== "web") AccessibilityInfo.announceForAccessibility(message);
 }

@@ -59,6 +59,8 @@ export function Select({ control, name, label, options, testID }) {
       <ThemeProvider theme={{ ...theme, animation: { scale: 0 } }}>
         <Dropdown
           hideMenuHeader
+          // The app draws edge to edge, so the place measured on Android already counts the status bar.
+          statusBarHeight={0}
           label={label}
           options={options}
           value={field.value}

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import { Animated, Easing, Platform, StyleSheet, View, useWindowDimensions } from "react-native";
 import { themed } from "../../context/theme";
@@ -15,6 +16,9 @@ export function Breathing({ clock, breath: { inhaling, seconds } }) {
   const [scale] = useState(() => new Animated.Value(EMPTY_LUNGS));
   const size = Math.round(Math.min(260, Math.max(140, (height - 280) * 0.48)));
   const fontSize = Math.min(typeScale.hero.fontSize, size * 0.26);
+
+  // Nobody touches the screen for three minutes, which is longer than most phones wait before locking.
+  useKeepAwake("breathing", { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     if (still) return scale.setValue(1);

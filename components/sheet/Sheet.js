@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useNavigation } from "expo-router";
 import { View, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,6 +29,7 @@ export function Sheet({ title, actions, onClose, guarded, height, footer, scroll
   const styles = useStyles();
   const column = useColumn();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const screen = useWindowDimensions();
   const tallest = screen.height - insets.top - space.xl;
   const snapPoint = height ? Math.min(tallest, height * screen.fontScale + insets.bottom) : tallest;
@@ -46,11 +48,14 @@ export function Sheet({ title, actions, onClose, guarded, height, footer, scroll
           enableOverDrag={false}
           overDragResistanceFactor={0}
           enablePanDownToClose={!guarded}
+          // The library scrolls a moving sheet back to its top, so a tall one stays put and only its content shrinks.
+          keyboardBehavior={height ? "interactive" : "extend"}
           keyboardBlurBehavior="restore"
           animationConfigs={TIMING}
           handleComponent={Handle}
           backgroundComponent={Background}
-          onClose={onClose}
+          // A drag reports only once the sheet has slid away, by when Back may have closed it already.
+          onClose={() => navigation.isFocused() && onClose()}
         >
           <View testID={testID} style={[styles.fill, { paddingBottom: insets.bottom }]}>
             <View style={[column, styles.header]}>

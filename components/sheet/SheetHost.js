@@ -1,17 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { FieldInputContext } from "../../context/fieldInput";
+import { usePhoneBack } from "../../hooks/usePhoneBack";
 
 export function SheetHost({ onClose, children }) {
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  usePhoneBack(onClose);
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <FieldInputContext value={BottomSheetTextInput}>{children}</FieldInputContext>

@@ -1,10 +1,13 @@
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { announce } from "../../services/feedback";
 import { space } from "../../src/design";
 import { Button } from "./Button";
 import { Text } from "./Text";
 
 /** Asks in place before something that cannot be undone. */
 export function Confirm({ question, yes, no, onYes, onNo }) {
+  useEffect(() => announce(question), [question]);
   return (
     <View style={styles.block}>
       <Text variant="strong" role="alert" aria-live="polite">
