@@ -14,6 +14,11 @@ export const STAGE_NAMES = {
 export const OPENERS = [
   ["zero", "From here your limit is zero."],
   ["baseline", "You start where you are, at {limit} a day."],
+  [
+    "packNotice",
+    "The staircase shows {limit} a day here, but your pack and a pharmacist come first.",
+    "This step is drawn at {limit} a day, which may not fit your pack’s directions, so check with a pharmacist.",
+  ],
   ["last", "Your last limit before zero is {limit} a day."],
   ["firstCut", "Your first cut takes you to {limit} a day."],
   ["exactlyHalf", "At {limit} a day, you are on half of what you began with."],
@@ -60,7 +65,7 @@ export const CUT_NOTES = [
 
 /** The promise that closes a step's checklist, chosen in the same way. */
 export const PLEDGES = [
-  ["pastPack", "Promise yourself one thing for this step: to log every {use}, and to know what your pack allows."],
+  ["packNotice", "Promise yourself one thing for this step: to log every {use}, and to know what your pack allows."],
   ["baseline", "Promise yourself one thing for this step: an honest log, whatever it shows."],
   ["zero medicine", "On quit day, say it to someone: “{iDont}.”"],
   ["zero", "On quit day, say it to someone: “{iDont}, and I’m not having even one.”"],

@@ -79,17 +79,18 @@ export const OVERRUNS = [
   ["", "No one time of day stood out last round."],
 ];
 
-/** Takes the place of a moment's `secondRound` at zero, and in every other round. */
+/** Takes the place of a moment's `secondRound` at zero, under the pack notice, and in every other round. */
 export const PLAN_TACTIC = "Write an if-then plan below and use it every day, such as: “{plan}”";
 
 /** For a step that has been extended. Every line that fits is shown. */
 export const SECOND_ROUND = [
+  ["packNotice", "Show a pharmacist your log from the last round, and go by what they and your pack say."],
   [
     "!baseline !zero !repeated",
     "More time on a step is part of the plan. Everything that you have cut so far still counts.",
   ],
   [
-    "baseline",
+    "baseline !packNotice",
     "Your days are running above the amount that you first gave. If that was a low guess, you can start from a truer one in Settings.",
   ],
   [
@@ -97,7 +98,7 @@ export const SECOND_ROUND = [
     "Your quit date stays where it is, and every day without still counts. Put anything that is left out of reach, and carry on from today.",
   ],
   [
-    "repeated !baseline !zero",
+    "repeated !baseline !zero !packNotice",
     "Some limits take a few rounds, and you are still here. A pharmacist can tell you what extra support there is.",
   ],
 ];

@@ -40,7 +40,7 @@ export const REVIEW = {
     ["!zero", "You averaged {mean} a day."],
     ["zero anyUse", "You logged {total} in all."],
     ["keptTo baseline", "You now have a true picture to cut from."],
-    ["keptTo !baseline !zero", "You kept to it every day. Well done."],
+    ["keptTo !baseline !zero !packNotice", "You kept to it every day. Well done."],
     ["keptTo zero", "Not one, on any day. You did that."],
     ["extended", "It took {rounds} rounds, and you stayed with it."],
     ["anyUnlogged", "{unlogged} had nothing logged."],

@@ -5,7 +5,7 @@ export const QUIT_GUIDE = [
     title: "The day before",
     days: [-1, -1],
     lines: [
-      ["", "Keep to your limit. A last binge only makes the drop steeper."],
+      ["", "Keep it an ordinary day. A last binge only makes the drop steeper."],
       ["!medicine", "Before bed, get the last of it out of your home. An emergency supply makes emergencies."],
       ["medicine", "Before bed, move {kit} out of reach, and leave plain gum or mints in that spot."],
       ["", "Tell the people who are helping that it is tomorrow, and read your reasons once more."],

@@ -3,9 +3,10 @@ import { MEDICINE_ACTIONS } from "../../content/guidance/actions/medicine.js";
 import { ROUTINE_ACTIONS, SUPPORT_ACTIONS } from "../../content/guidance/actions/personal.js";
 import { TOBACCO_ACTIONS } from "../../content/guidance/actions/tobacco.js";
 import { VAPE_ACTIONS } from "../../content/guidance/actions/vape.js";
-import { THEMES, themesOf } from "./briefing.js";
+import { PACK_ACTIONS } from "../../content/guidance/packNotice.js";
+import { themeIn, themesOf } from "./briefing.js";
 import { ACTIONS_A_STEP } from "./ticks.js";
-import { dealer, fill } from "./wording.js";
+import { dealer, fill, packWording } from "./wording.js";
 
 const PRODUCT_ACTIONS = { ...TOBACCO_ACTIONS, ...VAPE_ACTIONS, ...LIP_ACTIONS, ...MEDICINE_ACTIONS };
 
@@ -13,7 +14,8 @@ export const ACTIONS = { ...PRODUCT_ACTIONS, ...ROUTINE_ACTIONS, ...SUPPORT_ACTI
 
 const ROUTINE_STAGES = ["early", "halfway", "late"];
 
-const textOf = (id) => THEMES[id]?.action ?? ACTIONS[id]?.[1];
+const textOf = (id, situation) =>
+  themeIn(situation, id).action ?? packWording(PACK_ACTIONS, id, situation) ?? ACTIONS[id]?.[1];
 
 /** Four for each step: its theme's, one for the product, a change of routine or a second for the product, and support. */
 function dealActions(situations) {
@@ -33,11 +35,12 @@ function dealActions(situations) {
  * actions stay and take the places of unticked ones.
  */
 export function checklistOf(situations, tickedIds) {
+  const situation = situations.at(-1);
   const dealt = dealActions(situations).at(-1);
-  const ticked = tickedIds.filter(textOf);
+  const ticked = tickedIds.filter((id) => textOf(id, situation));
   const kept = ticked.filter((id) => !dealt.includes(id));
   const displaced = dealt.filter((id) => !ticked.includes(id)).slice(ACTIONS_A_STEP - ticked.length);
   return dealt
     .map((id) => (displaced.includes(id) ? kept[displaced.indexOf(id)] : id))
-    .map((id) => ({ id, text: fill(textOf(id), situations.at(-1).words), done: ticked.includes(id) }));
+    .map((id) => ({ id, text: fill(textOf(id, situation), situation.words), done: ticked.includes(id) }));
 }

@@ -44,8 +44,8 @@ export function secondRoundOf({ timeline: { plan }, summaries }, step, situation
   const hours = days.length > 0 ? heaviestHours(meanHourly(days, summaries, plan.unit), allowed) : null;
   const where = firstFitting(OVERRUNS, caseOf({ hours }, { hours: hours && hoursInWords(hours) }));
   const { secondRound, plans } = momentOf(hours, active);
-  // At zero there is no supply to move about, and a further round should not get the advice that the last one had.
-  const byPlan = step.dailyLimit === 0 || step.extensions % 2 === 0;
+  // Zero has no supply to move about, the pack notice rules out timing it, and a further round needs fresh advice.
+  const byPlan = step.dailyLimit === 0 || situation.traits.has("packNotice") || step.extensions % 2 === 0;
   const tactic = fill(byPlan ? PLAN_TACTIC : secondRound, { ...situation.words, plan: plans[step.extensions % 2] });
   return {
     round: step.extensions + 1,

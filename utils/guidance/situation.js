@@ -1,5 +1,5 @@
-// A step's situation comes from the limits and the answers alone. Logs, dates and extensions play no part in it, which
-// is why they can never change a briefing or swap an action.
+// A step's situation comes from the limits and the answers, which is why logs, dates and extensions never swap a theme
+// or an action. The one exception, `packNotice`, only rewords them: no text that is dealt may have it in its condition.
 import { NO_RISKY_HOURS } from "../../content/guidance/times.js";
 import { VOCABULARY } from "../../content/guidance/vocabulary.js";
 import { formatQuantity } from "../format/amounts.js";
@@ -62,8 +62,11 @@ function cutOf({ plan, steps }, index) {
   };
 }
 
-/** For each step up to `lastIndex`: the `traits` that texts are chosen by, and the `words` that fill them. */
-export function situationsUpTo(timeline, lastIndex, profile) {
+/**
+ * For each step up to `lastIndex`: the `traits` that texts are chosen by, and the `words` that fill them. `pattern` is
+ * the day that the sheet draws, where that is known.
+ */
+export function situationsUpTo(timeline, lastIndex, profile, pattern) {
   const { plan, steps } = timeline;
   const person = personOf(timeline, profile);
   const { maximum, pack } = VOCABULARY[plan.unit];
@@ -79,6 +82,7 @@ export function situationsUpTo(timeline, lastIndex, profile) {
       single: occasionsIn(dailyLimit, plan) === 1,
       overAPack: isMetered(plan.unit) ? dailyLimit > 1 : dailyLimit >= pack?.size,
       pastPack: maximum && timetableOf(timeline, index, profile, assumed).pastPack,
+      packNotice: maximum && timetableOf(timeline, index, profile, pattern ?? assumed).pastPack,
     };
     const words = {
       ...productWords(plan.unit, dailyLimit),

@@ -27,9 +27,9 @@ export { ifThenAt } from "./ifThen.js";
 export function stepDetail(input) {
   const { timeline, index, profile, records } = input;
   const step = timeline.steps[index];
-  const situations = situationsUpTo(timeline, index, profile);
-  const situation = situations.at(-1);
   const pattern = usualPattern(input);
+  const situations = situationsUpTo(timeline, index, profile, pattern);
+  const situation = situations.at(-1);
   const timetable = timetableOf(timeline, index, profile, pattern);
   const ledger = ledgerThrough(input, step);
   const notices = noticesOf(situations);

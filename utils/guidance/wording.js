@@ -32,6 +32,9 @@ export const withMore = (situation, flags, words) => ({
   words: { ...situation.words, ...words },
 });
 
+/** The entry of `wordings` that stands in for a text while its step shows the pack notice. */
+export const packWording = (wordings, key, { traits }) => (traits.has("packNotice") ? wordings[key] : undefined);
+
 /** A situation for texts that depend on nothing but their own flags and words. */
 export const caseOf = (flags, words) => withMore({ traits: [] }, flags, words);
 

@@ -106,7 +106,7 @@ export const PHASE_TIPS = {
     "Later is easier to say than no. Put off the next {use} by ten minutes.",
     "What you don’t use today isn’t owed to you tomorrow. Let it go.",
     "A few minutes of brisk walking is one of the best-tested ways to shrink an urge.",
-    "The later your first {use}, the less day the rest has to cover.",
+    "Let something else come first when you wake: water, daylight or a shower.",
     "Change one small thing about a usual moment: the seat, the cup or the route.",
     "It takes several days over the limit to move any dates. If today is one, log it and carry on.",
     "Tell one more person what you are doing. It gets more real each time.",
