@@ -1,5 +1,5 @@
 // Today imports this at start-up, so it must stay clear of the other texts.
-import { OPENING_TIPS, QUIT_DAY_TIPS, STEP_DAY_TIPS } from "../../content/guidance/tips/days.js";
+import { OPENING_TIPS, QUIT_DAY_TIPS, SLIP_TIPS, STEP_DAY_TIPS } from "../../content/guidance/tips/days.js";
 import { AFTER_QUITTING_TIPS, PHASE_TIPS, PRODUCT_TIPS } from "../../content/guidance/tips/wheel.js";
 import { DAY_MS, daysBetween } from "../time/days.js";
 import { stageOf } from "./stage.js";
@@ -44,12 +44,13 @@ function tipForTheDay(timeline, stage, dayNumber) {
 
 /**
  * The tip for `timeline.day`. Every turn is taken from the calendar date rather than from what was shown before, so no
- * history is read, and extensions and new paces cannot bring a tip round early.
+ * history is read, and extensions, new paces and slips cannot bring a tip round early. `slipped` is `slippedLately`.
  */
-export function dailyTip(timeline) {
+export function dailyTip(timeline, slipped = false) {
   const { plan, steps, current, day } = timeline;
   const stage = stageOf(steps, current.index);
   const dayNumber = Date.parse(day) / DAY_MS;
+  if (slipped) return turnOf(SLIP_TIPS, dayNumber);
   const productTips = stage === "zero" ? AFTER_QUITTING_TIPS : PRODUCT_TIPS[plan.unit];
   const wheel = dayNumber % 2 ? productTips : PHASE_TIPS[PHASES[stage]];
   const tip = tipForTheDay(timeline, stage, dayNumber) || turnOf(wheel, dayNumber / 2);

@@ -1,12 +1,12 @@
 import { QUIT_GUIDE } from "../../content/guidance/quitGuide.js";
-import { totalOf } from "../logs/summary.js";
-import { addDays, daysBetween } from "../time/days.js";
+import { daysBetween } from "../time/days.js";
+import { slippedLately } from "./slip.js";
 import { allFitting } from "./wording.js";
 
 /** The zero step's guide. `now` marks the part for today, which is the one on slips for a day after any use. */
-export function quitGuideOf({ timeline: { plan, quitDate, day: today }, summaries }, situation) {
-  const sinceQuit = daysBetween(quitDate, today);
-  const slipped = [addDays(today, -1), today].some((day) => day >= quitDate && totalOf(summaries[day], plan.unit) > 0);
+export function quitGuideOf({ timeline, summaries }, situation) {
+  const sinceQuit = daysBetween(timeline.quitDate, timeline.day);
+  const slipped = slippedLately(timeline, summaries);
   return QUIT_GUIDE.map(({ key, title, days, lines }) => ({
     key,
     title,

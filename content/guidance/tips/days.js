@@ -2,7 +2,7 @@
 
 export const STEP_DAY_TIPS = {
   first: [
-    "A new limit today: {limit}. Start as late as you can, and the rest has less to cover.",
+    "A new limit today: {limit}. Let the {use} that you would miss least be the one to go.",
     "First day at {limit}. Decide now which moment the cut comes out of.",
     "Today’s limit is {limit}. You only have to think as far as midnight.",
     "Down to {limit} from today. If it feels tight, that usually eases in a few days.",
@@ -55,4 +55,26 @@ export const QUIT_DAY_TIPS = [
   "A good day can make “just one” seem harmless. Keep your guard up a little longer.",
   "Day seven. However it has gone, mark it, and thank the people who helped.",
   "The first eight days are when people most often go back. This is the eighth, so keep your plans close.",
+];
+
+/**
+ * For the day of a slip at zero and the day after, whichever of the two it is. They take turns by date, and there are
+ * 15, so even daily slips bring none round within 14 days.
+ */
+export const SLIP_TIPS = [
+  "A slip takes away nothing that you have done. Carry on from this hour.",
+  "You logged the slip, and that took honesty. The next craving is a fresh one.",
+  "Slips are common on the way to stopping for good. Be as kind to yourself as you would be to a friend.",
+  "What came just before the slip? Name it, and write an if-then plan for next time.",
+  "After a slip, the rest of the day still counts. You only have the next hour to think about.",
+  "If the slip left any within reach, put it somewhere that takes effort to get to.",
+  "A slip can make cravings louder for a while. They still pass in minutes, and Panic is there for them.",
+  "Tell someone who is on your side about the slip. It weighs less once it is said.",
+  "Your quit date stands, slip or no slip, and so does every step that brought you here.",
+  "Were you hungry, tired or upset before the slip? Look after that first today.",
+  "A slip shows you where the hard spot is. Change one thing about that place or that hour.",
+  "There is nothing to make up for after a slip. Eat, rest, and let today be simple.",
+  "After a slip, think of a craving that you did get through. What worked then will work again.",
+  "A slip is no reason to go it alone. A pharmacist can tell you what support there is.",
+  "Your reasons for stopping are as good as they were before the slip. Read them again today.",
 ];
