@@ -2,6 +2,7 @@
 import { FEELINGS, MOMENTS } from "../../../content/coach/moments.js";
 import { REPLIES } from "../../../content/coach/replies.js";
 import { dailyTip } from "../../guidance/dailyTip.js";
+import { slippedLately } from "../../guidance/slip.js";
 import { ifThenAt, stepDetail } from "../../guidance/stepDetail.js";
 import { blockHolds } from "../../time/riskyBlocks.js";
 import { chooserOf } from "../understand.js";
@@ -133,5 +134,8 @@ export function expect(situation, reading) {
   );
 }
 
-export const tip = ({ timeline }) =>
-  say(dailyTip(timeline), "Tell me which moment is hardest and I can be more specific.");
+export const tip = ({ timeline, summaries }) =>
+  say(
+    dailyTip(timeline, slippedLately(timeline, summaries)),
+    "Tell me which moment is hardest and I can be more specific.",
+  );
