@@ -156,6 +156,18 @@ describe("signing in", () => {
 });
 
 describe("after a 401", () => {
+  test("Sign-in waits for an open sheet to close", async () => {
+    const app = await openSubscriber();
+    await goTo("/entry");
+    await app.server.set({ unauthorized: true });
+    await sync();
+    await pass();
+    expect(services.store.getState().account.expired).toBe(true);
+    expect(screen.queryByTestId("sign-in")).toBeNull();
+    await tap("sheet-close");
+    expect(await app.shows("sign-in")).toBeOnTheScreen();
+  });
+
   test("Sign-in opens once, logging goes on, and signing in again sends what waited", async () => {
     const app = await openSubscriber();
     await endSession(app);
