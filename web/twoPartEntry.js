@@ -1,5 +1,6 @@
 // A browser downloads and parses all that it is given before it starts, so the web export comes in two parts: what
 // Today and Welcome need, then everything else. Splitting by route would load whatever any two routes share up front.
+import "../storage/device/keyValue"; // First, so that the database opens while the rest is still running.
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { laterRoute, preloadLaterRoutes } from "./laterRoute";

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCOPE_NOTE } from "../../content/guidance/cautions";
 import { useLessMotion } from "../../hooks/useLessMotion";
@@ -20,6 +20,8 @@ export function StepSheet() {
   const { timeline, step, detail, editor, previous, next, close, toggle, setHours } = useStepDetail();
   const { unit } = timeline.plan;
   const lessMotion = useLessMotion();
+  // The first screenful starts to slide in while the sections below it are still being drawn.
+  const whole = useDeferredValue(true, false);
   const scroller = useRef(null);
   const content = useRef(null);
   const guide = useRef(null);
@@ -85,6 +87,7 @@ export function StepSheet() {
           fallback={detail.fallback}
           notices={detail.notices}
         />
+{whole ? (<>
         {detail.quitGuide ? <QuitGuide ref={guide} parts={detail.quitGuide} /> : null}
         <YourDay
           ref={day}
@@ -108,7 +111,7 @@ export function StepSheet() {
         {behind ? null : howItGoes}
         <Text variant="caption" tone="faint">
           {SCOPE_NOTE}
-        </Text>
+        </Text></>) : null}
       </View>
     </Sheet>
   );
