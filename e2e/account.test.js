@@ -1,16 +1,10 @@
 import assert from "node:assert/strict";
-import { AxeBuilder } from "@axe-core/playwright";
+import { axeProblems } from "../test/accessAudit.js";
 import { browserTest } from "../test/browserTest.js";
 import { signIn } from "../test/journeys.js";
 import { subscriberRecords } from "../test/samples.js";
 
-async function assertUsable({ page }) {
-  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
-  assert.deepEqual(
-    violations.map(({ id, nodes }) => `${id} ${nodes[0].html}`),
-    [],
-  );
-}
+const assertUsable = async ({ page }) => assert.deepEqual(await axeProblems(page), []);
 
 browserTest("check 10: with the network cut a message waits, and is answered on reconnecting", async (open) => {
   const app = await open({ records: subscriberRecords(), path: "/coach" });

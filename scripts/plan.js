@@ -11,7 +11,7 @@ import { timelineOf } from "../utils/plan/timeline.js";
 import { dueExtensions } from "../utils/plan/verdicts.js";
 import { day, firstProblem, flag, instant, number, optional } from "../utils/records/checks.js";
 import { answersProblem } from "../utils/records/types.js";
-import { dayOf, startOfDay } from "../utils/time/days.js";
+import { dayOf, dayBeginsAt } from "../utils/time/days.js";
 
 const REQUEST_FIELDS = { startDate: day, now: optional(instant) };
 const LOG_FIELDS = { at: instant, quantity: number(QUANTITY), deleted: optional(flag) };
@@ -28,7 +28,7 @@ function logsProblem(logs) {
 }
 
 function planFor({ startDate, now: givenNow, logs, ...profile }) {
-  const now = givenNow ? Date.parse(givenNow) : startOfDay(startDate);
+  const now = givenNow ? Date.parse(givenNow) : dayBeginsAt(startDate);
   const today = dayOf(now);
   const plan = draftPlan(profile, startDate);
   const summaries = summarizeByDay(

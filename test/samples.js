@@ -4,7 +4,7 @@ import { range } from "../utils/numbers.js";
 import { draftPlan } from "../utils/plan/staircase.js";
 import { planRecordOf, timelineOf } from "../utils/plan/timeline.js";
 import { stampEdit } from "../utils/records/stamps.js";
-import { addDays, instantOn, startOfDay, toIso } from "../utils/time/days.js";
+import { addDays, instantOn, dayBeginsAt, toIso } from "../utils/time/days.js";
 
 export const START = "2027-01-06";
 export const PROFILE_ID = "11111111-1111-4111-8111-111111111111";
@@ -28,7 +28,7 @@ export const sampleAnswers = (changes) => ({
 /** A Profile, a started Plan and an Entitlement with no end date, in that order. */
 export function subscriberRecords(changes, startDate = START) {
   const answers = sampleAnswers(changes);
-  const now = startOfDay(startDate);
+  const now = dayBeginsAt(startDate);
   const plan = { ...draftPlan(answers, startDate, { id: PLAN_ID, now }), profileId: PROFILE_ID };
   const settings = { alertLeadMin: 30, debriefTime: "21:00", timezone: "UTC", createdAt: toIso(now) };
   return [

@@ -11,7 +11,7 @@ import { StorageNotice } from "../../components/shell";
 import { Page } from "../../components/ui";
 import { useSettings } from "../../hooks/useSettings";
 
-export default function SettingsScreen() {
+export default function SettingsTab() {
   const settings = useSettings();
   if (!settings) return null;
   return (

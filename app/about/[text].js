@@ -4,7 +4,7 @@ import { Button, Page, PageBar } from "../../components/ui";
 import { PRIVACY, TERMS } from "../../content/legal";
 import { leaveScreen } from "../../hooks/navigation";
 
-export default function LegalScreen() {
+export default function AboutScreen() {
   const onTerms = useLocalSearchParams().text === "terms";
   const { title, sections } = onTerms ? TERMS : PRIVACY;
   const other = onTerms ? "privacy" : "terms";

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../../src/design";
 import { Card, Glyph, Group, Text } from "../ui";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 
 export function Coming({ behind, title, briefing, fallback, notices }) {
   return (
-    <Section title={behind ? "What it was about" : "What is coming"}>
+    <Chapter title={behind ? "What it was about" : "What is coming"}>
       <Card>
         <Text variant="section" heading={3}>
           {title}
@@ -31,7 +31,7 @@ export function Coming({ behind, title, briefing, fallback, notices }) {
           </View>
         ))}
       </Group>
-    </Section>
+    </Chapter>
   );
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../src/design";
 import { formatCount, formatMoney, formatQuantity } from "../../utils/format/amounts";
 import { Card, Text } from "../ui";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 
 function Gain({ label, gain: { avoided, money }, unit, testID }) {
   const kept = money.filter(({ amount }) => amount > 0).map(({ amount, currency }) => formatMoney(amount, currency));
@@ -28,7 +28,7 @@ export function Gains({ step, byEnd, projected, unloggedDays, unit }) {
     unloggedDays > 0 && `${formatCount(unloggedDays, "day")} with nothing logged counted as none used.`,
   ];
   return (
-    <Section title={projected ? "What you gain" : "What you gained"}>
+    <Chapter title={projected ? "What you gain" : "What you gained"}>
       {byEnd.avoided > 0 ? (
         <>
           <View style={styles.gains}>
@@ -44,7 +44,7 @@ export function Gains({ step, byEnd, projected, unloggedDays, unit }) {
           Nothing to count yet. Savings begin on the first day that you use less than you started from.
         </Text>
       )}
-    </Section>
+    </Chapter>
   );
 }
 

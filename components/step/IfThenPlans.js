@@ -4,7 +4,7 @@ import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
 import { Field } from "../forms";
 import { Button, Card, Glyph, Text, Touch } from "../ui";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 
 function Suggestions({ plan, onChoose }) {
   const styles = useStyles();
@@ -122,7 +122,7 @@ export function IfThenPlans({ plans, ...rest }) {
   const shown = rest.readOnly ? plans.filter(({ text }) => text) : plans;
   if (shown.length === 0) return null;
   return (
-    <Section title={shown.length > 1 ? "Your if-then plans" : "Your if-then plan"} testID="if-then-plans">
+    <Chapter title={shown.length > 1 ? "Your if-then plans" : "Your if-then plan"} testID="if-then-plans">
       {rest.readOnly ? null : (
         <Text tone="muted">
           Decide now, so that you don’t have to then. A plan holds from this step on, until you change it.
@@ -131,7 +131,7 @@ export function IfThenPlans({ plans, ...rest }) {
       {shown.map((plan) => (
         <Plan key={plan.key} plan={plan} {...rest} />
       ))}
-    </Section>
+    </Chapter>
   );
 }
 

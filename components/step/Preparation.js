@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
 import { Glyph, Group, Notice, Text, Touch } from "../ui";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 
 export function Preparation({ ref, checklist, ticked, pledge, supplies, caution, onToggle }) {
   const styles = useStyles();
@@ -17,7 +17,7 @@ export function Preparation({ ref, checklist, ticked, pledge, supplies, caution,
     </Text>
   );
   return (
-    <Section ref={ref} title="How to prepare" aside={count}>
+    <Chapter ref={ref} title="How to prepare" aside={count}>
       <Group>
         {checklist.map((action, place) => (
           <Touch
@@ -49,7 +49,7 @@ export function Preparation({ ref, checklist, ticked, pledge, supplies, caution,
           {caution}
         </Text>
       </View>
-    </Section>
+    </Chapter>
   );
 }
 

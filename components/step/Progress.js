@@ -3,7 +3,7 @@ import { space } from "../../src/design";
 import { formatDayRange } from "../../utils/format/dates";
 import { Card, Notice, Text } from "../ui";
 import { RoundChart } from "./RoundChart";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 
 const ROUNDS_SHOWN = 3;
 
@@ -13,7 +13,7 @@ export function Progress({ ref, step, unit, rounds, summary }) {
     return { days, label: rounds.length > 1 ? `Round ${place + 1} · ${dates}` : dates };
   });
   return (
-    <Section ref={ref} title={step.state === "done" ? "How it went" : "How it is going"} testID="step-progress">
+    <Chapter ref={ref} title={step.state === "done" ? "How it went" : "How it is going"} testID="step-progress">
       <Notice
         accessible
         tone={summary.kind === "extends" ? "ochre" : undefined}
@@ -29,7 +29,7 @@ export function Progress({ ref, step, unit, rounds, summary }) {
             <RoundChart {...round} limit={step.dailyLimit} unit={unit} />
           </Card>
         ))}
-    </Section>
+    </Chapter>
   );
 }
 

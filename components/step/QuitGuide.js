@@ -2,13 +2,13 @@ import { View } from "react-native";
 import { themed } from "../../context/theme";
 import { corner, space } from "../../src/design";
 import { Card, Text } from "../ui";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 import { Tag } from "./Tag";
 
 export function QuitGuide({ ref, parts }) {
   const styles = useStyles();
   return (
-    <Section ref={ref} title="Quit-day guide" testID="quit-guide">
+    <Chapter ref={ref} title="Quit-day guide" testID="quit-guide">
       {parts.map(({ key, title, now, lines }) => (
         <Card key={key} tone={now ? "sage" : undefined} style={styles.part}>
           <View style={styles.heading}>
@@ -27,7 +27,7 @@ export function QuitGuide({ ref, parts }) {
           ))}
         </Card>
       ))}
-    </Section>
+    </Chapter>
   );
 }
 

@@ -87,31 +87,34 @@ export function StepSheet() {
           fallback={detail.fallback}
           notices={detail.notices}
         />
-{whole ? (<>
-        {detail.quitGuide ? <QuitGuide ref={guide} parts={detail.quitGuide} /> : null}
-        <YourDay
-          ref={day}
-          day={detail.day}
-          basis={detail.basis}
-          limit={step.dailyLimit}
-          unit={unit}
-          onHours={setHours}
-        />
-        <Preparation
-          ref={preparation}
-          checklist={detail.checklist}
-          ticked={ticked}
-          pledge={behind ? null : detail.pledge}
-          supplies={detail.supplies}
-          caution={detail.caution}
-          onToggle={toggle}
-        />
-        <IfThenPlans key={step.index} plans={detail.ifThen} readOnly={behind} editor={editor} onReveal={reveal} />
-        <Gains unit={unit} {...detail.gains} />
-        {behind ? null : howItGoes}
-        <Text variant="caption" tone="faint">
-          {SCOPE_NOTE}
-        </Text></>) : null}
+        {whole ? (
+          <>
+            {detail.quitGuide ? <QuitGuide ref={guide} parts={detail.quitGuide} /> : null}
+            <YourDay
+              ref={day}
+              day={detail.day}
+              basis={detail.basis}
+              limit={step.dailyLimit}
+              unit={unit}
+              onHours={setHours}
+            />
+            <Preparation
+              ref={preparation}
+              checklist={detail.checklist}
+              ticked={ticked}
+              pledge={behind ? null : detail.pledge}
+              supplies={detail.supplies}
+              caution={detail.caution}
+              onToggle={toggle}
+            />
+            <IfThenPlans key={step.index} plans={detail.ifThen} readOnly={behind} editor={editor} onReveal={reveal} />
+            <Gains unit={unit} {...detail.gains} />
+            {behind ? null : howItGoes}
+            <Text variant="caption" tone="faint">
+              {SCOPE_NOTE}
+            </Text>
+          </>
+        ) : null}
       </View>
     </Sheet>
   );

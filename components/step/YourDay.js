@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../src/design";
 import { Card, Group, Notice, Row, Text } from "../ui";
 import { DayPicture } from "./DayPicture";
-import { Section } from "./Section";
+import { Chapter } from "./Chapter";
 import { WakingHours } from "./WakingHours";
 
 function Rules({ rules }) {
@@ -22,7 +22,7 @@ function Rules({ rules }) {
 
 export function YourDay({ ref, day, basis, limit, unit, onHours }) {
   return (
-    <Section ref={ref} title={limit === 0 ? "Your day at zero" : "Your day at this limit"} testID="your-day">
+    <Chapter ref={ref} title={limit === 0 ? "Your day at zero" : "Your day at this limit"} testID="your-day">
       {day.packNotice ? (
         <Notice tone="ochre" title="Check with a pharmacist" text={day.packNotice} testID="pack-notice" />
       ) : null}
@@ -44,7 +44,7 @@ export function YourDay({ ref, day, basis, limit, unit, onHours }) {
       {day.notes?.map((note) => (
         <Text key={note}>{note}</Text>
       ))}
-    </Section>
+    </Chapter>
   );
 }
 

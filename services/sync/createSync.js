@@ -4,6 +4,7 @@ import { selectProfile } from "../../storage/selectors";
 import { sessionEnded } from "../../storage/slices/accountSlice";
 import { problemChanged } from "../../storage/slices/syncSlice";
 import { backOffMs } from "../../utils/sync/backOff";
+import { createTurns } from "../../utils/turns";
 import { isOffline, isUnauthorized } from "../api/client";
 import { countServerError } from "../coach/deliver";
 import { syncOnce } from "./syncOnce";
@@ -17,18 +18,14 @@ function problemOf(error) {
 export function createSync(services) {
   const { dispatch, getState } = services.store;
   const memory = { derivedFrom: null, chatErrors: new Map() };
-  let lastTask = Promise.resolve();
+  const turns = createTurns();
   let nextRound = null;
   let current = null;
   let holds = 0;
   let failures = 0;
   let retry;
 
-  function inTurn(task) {
-    const result = lastTask.then(() => inOneTab(task));
-    lastTask = result.catch(() => {});
-    return result;
-  }
+  const inTurn = (task) => turns(() => inOneTab(task));
 
   async function recover(error) {
     if (isUnauthorized(error)) return dispatch(sessionEnded());

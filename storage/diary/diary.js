@@ -1,4 +1,5 @@
 import { keepEdit } from "../../utils/records/merge";
+import { createTurns } from "../../utils/turns";
 import { createWriteQueue } from "../device/writeQueue";
 import { dayReleased, daysShown, diaryCleared, writeStatusChanged } from "../slices/diarySlice";
 import { dataSetAside } from "../slices/deviceSlice";
@@ -12,13 +13,7 @@ import { mergeIntoDays } from "./dayMerge";
 export function createDiary({ dispatch, getState }, onWritten) {
   const files = createDayFiles(() => dispatch(dataSetAside()));
   const holders = new Map();
-  let lastTask = Promise.resolve();
-
-  function inTurn(task) {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createTurns();
 
   function publish(days) {
     const shown = Object.entries(days).map(([day, { records, summary }]) => ({

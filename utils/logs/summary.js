@@ -1,6 +1,6 @@
 // Everything that looks across days reads these small summaries, never the logs themselves.
 import { tidy } from "../numbers.js";
-import { clockMinutesAt, endOfDay, instantOn, utcOffsetAt } from "../time/days.js";
+import { clockMinutesAt, dayEndsAt, instantOn, utcOffsetAt } from "../time/days.js";
 
 /** A day's live logs in time order. A log that was moved leaves a copy behind, which its `day` tells apart. */
 export const logsOn = (day, records) =>
@@ -21,7 +21,7 @@ export function foreignOffsetOf(log) {
 
 function midnightAfter(log) {
   const offset = foreignOffsetOf(log);
-  return offset === undefined ? endOfDay(log.day) : instantOn(log.day, 1440, offset);
+  return offset === undefined ? dayEndsAt(log.day) : instantOn(log.day, 1440, offset);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { MILESTONES } from "../../content/milestones.js";
-import { HOUR_MS, addDays, startOfDay } from "../time/days.js";
+import { HOUR_MS, addDays, dayBeginsAt } from "../time/days.js";
 
 /** Stretches without a use as `[from, to]`, in order. The last one runs to `now`. No stretch crosses a `blind` day. */
 function freeStretches({ ledger, summaries, startedAt, now }, blind) {
@@ -9,11 +9,11 @@ function freeStretches({ ledger, summaries, startedAt, now }, blind) {
   for (const { day, tracking } of [...ledger, { day: addDays(ledger.at(-1).day, 1) }]) {
     const summary = summaries[day];
     if (blind.includes(tracking)) {
-      if (from !== null) stretches.push([from, startOfDay(day)]);
+      if (from !== null) stretches.push([from, dayBeginsAt(day)]);
       from = null;
       continue;
     }
-    from ??= startOfDay(day);
+    from ??= dayBeginsAt(day);
     if (!(summary?.count > 0 && summary.firstAt <= now)) continue;
     stretches.push([from, summary.firstAt], [summary.gapFrom, Math.min(now, summary.gapFrom + summary.gapMs)]);
     // The first logs replace the plan's start even if they are earlier. After that, travel never turns the count back.

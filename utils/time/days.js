@@ -23,9 +23,9 @@ export function eachDay(from, to) {
   return range(Math.max(0, daysBetween(from, to) + 1)).map((offset) => toIso(first + offset * DAY_MS).slice(0, 10));
 }
 
-export const startOfDay = (day) => moment(day, DAY_FORMAT).valueOf();
+export const dayBeginsAt = (day) => moment(day, DAY_FORMAT).valueOf();
 
-export const endOfDay = (day) => startOfDay(addDays(day, 1));
+export const dayEndsAt = (day) => dayBeginsAt(addDays(day, 1));
 
 /** Minutes east of UTC in the device's zone. */
 export const utcOffsetAt = (instant) => 0 - new Date(instant).getTimezoneOffset();

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../src/design";
 import { Text } from "../ui";
 
-export function Section({ title, aside, children, ...rest }) {
+export function Chapter({ title, aside, children, ...rest }) {
   return (
     <View collapsable={false} style={styles.section} {...rest}>
       <View style={styles.heading}>
