@@ -22,6 +22,8 @@ browserTest("a new user gets from Welcome to a logged use that outlives a restar
 browserTest("at 320×568 Log is whole, on screen and uncovered while the toast shows", async (open) => {
   const records = subscriberRecords({ productType: "vape", vapeUnit: "puff", baselineDaily: 600 });
   const app = await open({ records, viewport: SMALL_PHONE });
+  // The room kept for the toast lets presses through to the page.
+  await app.see("longest-gap").click({ trial: true });
   await app.tap("log-button");
   const [log, quickAdd, undo] = await Promise.all(
     ["log-button", "log-5", "undo"].map((id) => app.see(id).boundingBox()),

@@ -12,3 +12,6 @@ export const feelChoice = () => selectionAsync().catch(harmless);
 export function announce(message) {
   if (Platform.OS !== "web") AccessibilityInfo.announceForAccessibility(message);
 }
+
+/** The `aria-live` of a view whose news is also given to `announce`, so that Android does not say it twice. */
+export const LIVE_IN_BROWSER = Platform.OS === "web" ? "polite" : "off";

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { NO_ADVICE_LINE } from "../../content/coach/prompts";
 import { themed } from "../../context/theme";
+import { LIVE_IN_BROWSER } from "../../services/feedback";
 import { corner, space } from "../../src/design";
 import { helpLineFor } from "../../utils/coach/safety";
 import { Button, Card, ErrorText, Notice, Text } from "../ui";
@@ -54,7 +55,7 @@ export const Exchange = memo(function Exchange({ message, reply, live, holdUp, o
           </Text>
         </View>
       ) : null}
-      <View aria-live={live ? "polite" : "off"}>
+      <View aria-live={live ? LIVE_IN_BROWSER : "off"}>
         {reply ? (
           <Card
             accessible

@@ -5,6 +5,7 @@ import { Snackbar } from "react-native-paper";
 import { UNITS } from "../../constants/products";
 import { themed } from "../../context/theme";
 import { useLogging } from "../../hooks/useLogging";
+import { LIVE_IN_BROWSER } from "../../services/feedback";
 import { corner, space } from "../../src/design";
 import { formatAmount, formatQuantity } from "../../utils/format/amounts";
 import { Button, Glyph, Text, Touch, useColumn } from "../ui";
@@ -12,13 +13,16 @@ import { Button, Glyph, Text, Touch, useColumn } from "../ui";
 // The toast's five seconds are timed by useLogging, which starts them again on each tap.
 const keepOpen = () => {};
 
+const TOAST_ROOM = 160;
+
 function Toast({ toast, onUndo }) {
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.toastAnchor}>
+    <View aria-live={LIVE_IN_BROWSER} style={[useColumn(), styles.toastRoom]}>
       {toast ? (
         <Snackbar
           visible
+          accessibilityLiveRegion="none"
           duration={Infinity}
           onDismiss={keepOpen}
           elevation={0}
@@ -97,10 +101,12 @@ export function LogDock({ unit, unlocked }) {
   const column = useColumn();
   const { log, toast, undo } = useLogging();
   return (
-    <View style={column}>
+    <>
       <Toast toast={toast} onUndo={undo} />
-      <Buttons unit={unit} unlocked={unlocked} onLog={log} />
-    </View>
+      <View style={column}>
+        <Buttons unit={unit} unlocked={unlocked} onLog={log} />
+      </View>
+    </>
   );
 }
 
@@ -127,8 +133,9 @@ const useStyles = themed((colors) => ({
     borderRadius: corner.card,
     backgroundColor: colors.ink,
   },
-  toastAnchor: { zIndex: 1 },
-  toastWrapper: { paddingBottom: 0, paddingHorizontal: 0 },
+  // Laid over the foot of the page. TalkBack cannot find a view that lies outside its parent.
+  toastRoom: { height: TOAST_ROOM, marginTop: -TOAST_ROOM, justifyContent: "flex-end", pointerEvents: "box-none" },
+  toastWrapper: { position: "relative", paddingBottom: 0, paddingHorizontal: 0 },
   toast: { margin: 0, backgroundColor: colors.inset, borderWidth: 1, borderColor: colors.outline },
   toastContent: { marginVertical: 0, marginRight: 0 },
   toastRow: { flexDirection: "row", alignItems: "center", minHeight: 46 },
