@@ -10,7 +10,7 @@ const LABEL_TONES = { main: "onInk", plain: "ink", quiet: "muted", danger: "red"
 export function Button({ label, kind = "main", glyph, small, style, ...rest }) {
   const styles = useStyles();
   return (
-    <Touch style={[styles.button, !small && styles.tall, styles[kind], style]} {...rest}>
+    <Touch once={kind === "main"} style={[styles.button, !small && styles.tall, styles[kind], style]} {...rest}>
       {glyph ? <Glyph name={glyph} size={20} tone={LABEL_TONES[kind]} /> : null}
       <Text variant="strong" tone={LABEL_TONES[kind]} centered style={styles.label}>
         {label}
