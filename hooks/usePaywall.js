@@ -52,13 +52,12 @@ export function usePaywall() {
     router.push("/sign-in?for=purchase");
   }
 
-  // Back from Sign-in, the purchase carries on, unless the account turned out to have a subscription.
+  // Back from Sign-in, the purchase carries on, unless there is a subscription: nobody is sold a second one.
   const carryOn = useEffectEvent(() => {
     const offering = chosen.current;
     chosen.current = null;
-    if (!offering || !selectJoined(store.getState())) return;
     if (selectUnlocked(store.getState())) goHome();
-    else startPurchase(offering);
+    else if (offering && selectJoined(store.getState())) startPurchase(offering);
   });
   useEffect(() => {
     if (focused) carryOn();

@@ -25,7 +25,9 @@ function useWayOnward(forPurchase) {
     const state = store.getState();
     const changed = stageOf(state) !== stageBefore;
     if (!selectOnboarded(state)) router.replace("/questionnaire");
-    else if (forPurchase || !changed) leaveScreen();
+    // After a reload the Paywall is no longer behind this screen.
+    else if (forPurchase) router.dismissTo("/paywall");
+    else if (!changed) leaveScreen();
     else goHome();
     if (changed && selectUnlocked(state)) askForAlerts();
   });
