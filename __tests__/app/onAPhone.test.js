@@ -93,7 +93,7 @@ test("the screen stays lit while breathing, and no longer", async () => {
 
 test("only a slow wait opens the overlay, and a press before it shows is ignored", async () => {
   const billing = { ...createLocalBilling(() => null), restore: jest.fn(() => new Promise(() => {})) };
-  await openApp({ records: subscriberRecords(), swap: { billing } });
+  await openApp({ records: subscriberRecords().slice(0, 1), swap: { billing } });
   await goTo("/paywall");
   await tap("restore");
   await tap("restore");
