@@ -33,7 +33,7 @@ test("a window is not judged before its last midnight", () => {
   expect(extensionsAfter([11, 11, 11, 11, 11, 11, 11], TEN, 6)[0]).toBe(0);
 });
 
-test("after a long absence windows are judged in order, each against the limit that it then had", () => {
+test("weeks judged late each face the limit that the earlier verdicts left them", () => {
   const week = (count) => new Array(7).fill(count);
   expect(extensionsAfter([...week(11), ...week(11), ...week(9), ...week(9)], TEN, 90).slice(0, 3)).toEqual([2, 1, 0]);
 });

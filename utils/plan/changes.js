@@ -1,7 +1,7 @@
 import { ofType } from "../records/select.js";
 import { buildStaircase } from "./staircase.js";
 
-/** Past and current steps stay. Later ones become the new pace's limits that lie under the current limit. */
+/** Replaces only the steps still to come, with whatever the new staircase has below today's limit. */
 export function paceChangeRecord({ plan, current }, records, pace) {
   const id = `pace:${plan.id}:${current.index}`;
   const earlier = ofType(records, "PaceChange", plan.id).find((change) => change.id === id);

@@ -8,7 +8,7 @@ export const keepEdit = (held, edit) => (!held || outranks(edit, held) ? { ...ed
 /** With nothing queued the server's copy stands, even an older one: the server may have corrected its stamp. */
 export const keepPulled = (held, pulled) => (held?.unsent && outranks(held, pulled) ? held : pulled);
 
-/** A queued write clears only if the record has not changed since it was sent. */
+/** An edit made while the push was under way must stay in the queue. */
 export const keepSent = (held, sent) => (held?.unsent && sameContent(held, sent) ? withoutMark(held) : held);
 
 /** For moving this phone's records to another account. */
